@@ -1,0 +1,5 @@
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+savePrefix: ''
+ignoredBuiltDependencies:
+  - esbuild
