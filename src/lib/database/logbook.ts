@@ -1,0 +1,73 @@
+import type { Moment } from '../dates';
+import type { Car } from '../records/car';
+import type { Extra } from '../records/extra';
+import type { FillUp } from '../records/fill-up';
+import type { Maintenance } from '../records/maintenance';
+import type { Reminder } from '../records/reminder';
+import type { Connection } from './sql';
+import { instantOf } from '../dates';
+import { selectRows } from './rows';
+
+/**
+ * One car with its records, each dated list oldest first. It is read once and then patched by
+ * every write. A list that did not change keeps its identity, so results can be cached by it.
+ */
+export type Logbook = {
+  readonly car: Car;
+  readonly fillUps: readonly FillUp[];
+  readonly maintenance: readonly Maintenance[];
+  readonly extras: readonly Extra[];
+  readonly reminders: readonly Reminder[];
+};
+
+export type Dated = { id: string; date: Moment; odometerKm: number | null };
+
+function breakTie(a: Dated, b: Dated): number {
+  return (a.odometerKm ?? 0) - (b.odometerKm ?? 0) || Number(a.id > b.id) - Number(a.id < b.id);
+}
+
+/** By instant, then odometer, then id, so that the order of entry never matters. */
+export function compareRecords(a: Dated, b: Dated): number {
+  return instantOf(a.date) - instantOf(b.date) || breakTie(a, b);
+}
+
+/** The order of `compareRecords`, parsing each date once. */
+export function sortRecords<T extends Dated>(records: readonly T[]): T[] {
+  return records
+    .map(record => ({ record, instant: instantOf(record.date) }))
+    .sort((a, b) => a.instant - b.instant || breakTie(a.record, b.record))
+    .map(({ record }) => record);
+}
+
+/** How many items lead a sorted list while `isBefore` holds, by binary search. */
+export function countBefore<T>(sorted: readonly T[], isBefore: (item: T) => boolean): number {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBefore(sorted[middle]!))
+      low = middle + 1;
+    else
+      high = middle;
+  }
+  return low;
+}
+
+/** A sorted list without the record `id`, and with `record` in its right place if one is given. */
+export function replaceRecord<T extends Dated>(sorted: readonly T[], id: string, record: T | null): T[] {
+  const next = sorted.filter(other => other.id !== id);
+  if (record)
+    next.splice(countBefore(next, other => compareRecords(other, record) < 0), 0, record);
+  return next;
+}
+
+export async function loadLogbook(connection: Connection, carId: string): Promise<Logbook | null> {
+  const [[car], fillUps, maintenance, extras, reminders] = await Promise.all([
+    selectRows(connection, 'cars', { id: carId }),
+    selectRows(connection, 'fillUps', { carId }),
+    selectRows(connection, 'maintenance', { carId }),
+    selectRows(connection, 'extras', { carId }),
+    selectRows(connection, 'reminders', { carId }),
+  ]);
+  return car ? { car, fillUps: sortRecords(fillUps), maintenance: sortRecords(maintenance), extras: sortRecords(extras), reminders } : null;
+}

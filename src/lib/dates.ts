@@ -1,0 +1,53 @@
+import { formatISO } from 'date-fns/formatISO';
+
+/**
+ * ISO 8601 with the offset it was entered at: `2026-03-01T07:30:00+08:00`.
+ * Its day and time are read from the text, so travelling never moves a record to another day.
+ */
+export type Moment = string;
+
+/** A calendar day, `YYYY-MM-DD`. A string, because a Date would pin it to one time zone. */
+export type Day = string;
+
+/** A wall-clock time, `HH:MM`. */
+export type Time = string;
+
+export function toMoment(date: Date): Moment {
+  return formatISO(date);
+}
+
+export function now(): Moment {
+  return toMoment(new Date());
+}
+
+export function instantOf(moment: Moment): number {
+  return Date.parse(moment);
+}
+
+export function dayOf(moment: Moment): Day {
+  return moment.slice(0, 10);
+}
+
+export function timeOf(moment: Moment): Time {
+  return moment.slice(11, 16);
+}
+
+/** `YYYY-MM`. */
+export function monthOf(moment: Moment | Day): string {
+  return moment.slice(0, 7);
+}
+
+export function toDay(date: Date): Day {
+  return dayOf(toMoment(date));
+}
+
+/** That day and time on the phone's own clock. */
+export function localDate(day: Day, time: Time = '00:00'): Date {
+  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return new Date(year, month - 1, date, hours, minutes);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return Math.round((Date.parse(to) - Date.parse(from)) / 86_400_000);
+}

@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Logbook } from './database/logbook';
+import type { Change } from './database/repository';
+import type { Car } from './records/car';
+import { QueryClient, useQuery } from '@tanstack/react-query';
+import { getRepository } from './database/connection';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The data is local and changes only through announced writes: never wait for a network, never go stale.
+    queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false, structuralSharing: false },
+  },
+});
+
+/** Anything cached under `queryKeys.car(carId)` is refreshed when that car's records change. */
+export const queryKeys = {
+  cars: ['cars'] as const,
+  car: (carId: string, ...detail: string[]): string[] => ['car', carId, ...detail],
+};
+
+export function refreshQueries({ carIds, tables }: Change): void {
+  const keys = carIds === 'all' ? [['car']] : [...carIds].map(id => queryKeys.car(id));
+  for (const queryKey of tables.has('cars') ? [queryKeys.cars, ...keys] : keys)
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+}
+
+export function useCars(): UseQueryResult<Car[]> {
+  return useQuery({ queryKey: queryKeys.cars, queryFn: async () => (await getRepository()).list('cars') });
+}
+
+/** The data is null if there is no such car. */
+export function useLogbook(carId: string): UseQueryResult<Logbook | null> {
+  return useQuery({ queryKey: queryKeys.car(carId, 'logbook'), queryFn: async () => (await getRepository()).logbook(carId) });
+}

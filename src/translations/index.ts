@@ -1,0 +1,27 @@
+import enCars from './en/cars.json';
+import enCommon from './en/common.json';
+import enDashboard from './en/dashboard.json';
+import enExtras from './en/extras.json';
+import enFillUps from './en/fill-ups.json';
+import enGarage from './en/garage.json';
+import enMaintenance from './en/maintenance.json';
+import enPlainCsv from './en/plain-csv.json';
+import enReminders from './en/reminders.json';
+import enRunningCost from './en/running-cost.json';
+import enSettings from './en/settings.json';
+import enTransfer from './en/transfer.json';
+import zhCars from './zh/cars.json';
+import zhCommon from './zh/common.json';
+import zhDashboard from './zh/dashboard.json';
+import zhExtras from './zh/extras.json';
+import zhFillUps from './zh/fill-ups.json';
+import zhGarage from './zh/garage.json';
+import zhMaintenance from './zh/maintenance.json';
+import zhPlainCsv from './zh/plain-csv.json';
+import zhReminders from './zh/reminders.json';
+import zhRunningCost from './zh/running-cost.json';
+import zhSettings from './zh/settings.json';
+import zhTransfer from './zh/transfer.json';
+
+export const en = { ...enCommon, ...enCars, ...enFillUps, ...enExtras, ...enReminders, ...enMaintenance, ...enRunningCost, ...enDashboard, ...enGarage, ...enTransfer, ...enPlainCsv, ...enSettings };
+export const zh = { ...zhCommon, ...zhCars, ...zhFillUps, ...zhExtras, ...zhReminders, ...zhMaintenance, ...zhRunningCost, ...zhDashboard, ...zhGarage, ...zhTransfer, ...zhPlainCsv, ...zhSettings };
