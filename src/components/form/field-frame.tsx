@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Detail } from '../ui/text';
+
+type FieldFrameProps = { label: string; error?: string; hint?: string; className?: string; children: ReactNode };
+
+/** A label above a control, and its error and hint below. */
+export function FieldFrame({ label, error, hint, className = '', children }: FieldFrameProps): ReactNode {
+  return (
+    <View className={`gap-1 ${className}`}>
+      <Detail weight="medium">{label}</Detail>
+      {children}
+      {error ? <Detail role="alert" color="overdue">{error}</Detail> : null}
+      {hint ? <Detail>{hint}</Detail> : null}
+    </View>
+  );
+}

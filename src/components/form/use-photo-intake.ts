@@ -1,0 +1,72 @@
+import type { RecordForm } from './use-record-form';
+import type { PhotoFolder } from '@/lib/device/file-paths';
+import type { PhotoSource } from '@/lib/device/photos';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteUnusedFiles } from '@/lib/database/unused-files';
+import { discardTemporary } from '@/lib/device/files';
+import { interruptedPhotos, keepPhoto, pickPhotos } from '@/lib/device/photos';
+import { describeError, isDiskFull } from '@/lib/errors';
+import { attempt } from '../attempt';
+
+type PhotoIntake = { pick: (source: PhotoSource) => void; busy: boolean; denied: boolean; problem: string | null };
+
+/**
+ * Stores picked photos at once and adds their paths to a form's value; with room for one, a new
+ * photo replaces the old. When the form closes, those that no record has taken are deleted.
+ */
+export function usePhotoIntake<V>(form: RecordForm<V>, name: string, folder: PhotoFolder, max: number): PhotoIntake {
+  const { t } = useTranslation();
+  const [state, setState] = useState<Omit<PhotoIntake, 'pick'>>({ busy: false, denied: false, problem: null });
+  const [intake] = useState(() => ({ stored: [] as string[], closed: false }));
+  const staying = (): string[] => (max === 1 ? [] : form.api.getFieldValue(name) as string[]);
+  const tidy = (): void => attempt(repository => deleteUnusedFiles(repository, intake.stored));
+
+  async function store(uris: string[]): Promise<string | null> {
+    const room = max - staying().length;
+    let problem = uris.length > room ? t('photos.tooMany', { max }) : null;
+    uris.slice(room).forEach(discardTemporary);
+    for (const uri of uris.slice(0, room)) {
+      try {
+        const path = await keepPhoto(folder, uri);
+        intake.stored.push(path);
+        form.api.setFieldValue(name, [...staying(), path] as never);
+      }
+      catch (error) {
+        problem = isDiskFull(error) ? describeError(error) : t('photos.unreadable');
+      }
+    }
+    if (intake.closed)
+      tidy();
+    return problem;
+  }
+
+  async function take(picking: Promise<string[] | 'denied'>): Promise<void> {
+    try {
+      const uris = await picking;
+      if (uris === 'denied') {
+        setState({ busy: false, denied: true, problem: t('photos.denied') });
+      }
+      else if (uris.length > 0) {
+        setState({ busy: true, denied: false, problem: null });
+        setState({ busy: false, denied: false, problem: await form.holdSave(store(uris)) });
+      }
+    }
+    catch (error) {
+      setState({ busy: false, denied: false, problem: describeError(error) });
+    }
+  }
+
+  const open = useEffectEvent(() => void take(interruptedPhotos()));
+  const close = useEffectEvent(() => {
+    intake.closed = true;
+    if (intake.stored.length > 0)
+      tidy();
+  });
+  useEffect(() => {
+    open();
+    return () => close();
+  }, []);
+
+  return { ...state, pick: source => void take(pickPhotos(source, max - staying().length)) };
+}

@@ -1,0 +1,97 @@
+import type { AnyFormApi } from '@tanstack/react-form';
+import type { TextInput } from 'react-native';
+import type { StoreApi } from 'zustand';
+import type { Repository } from '@/lib/database/repository';
+import { useForm, useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+import { createStore } from 'zustand';
+import { getRepository } from '@/lib/database/connection';
+import { tickSaved } from '@/lib/device/haptics';
+import { describeError, InputError } from '@/lib/errors';
+import { goBack } from '@/lib/navigation';
+
+/** Return nothing to go back, `'stay'` if the user backed out, or a function that says what follows the write. */
+export type FormAction<V> = (values: V, repository: Repository) => Promise<void | 'stay' | (() => void)>;
+
+export type RecordForm<V> = {
+  api: AnyFormApi;
+  /** The mounted fields in order, each with its text input if it has one. */
+  fields: Map<string, TextInput | null>;
+  status: StoreApi<Status>;
+  set: <K extends keyof V & string>(name: K, value: V[K]) => void;
+  focus: (name: keyof V & string) => void;
+  /** Runs a save or a delete, one at a time. A failure keeps the form open and shows why. */
+  run: (action: FormAction<V>) => void;
+  /** Makes Save wait for a value that is still on its way, such as a photo being resized. */
+  holdSave: <T>(work: Promise<T>) => Promise<T>;
+  /** Starts over with other values, as the form for a next record. */
+  restart: (values: V) => void;
+};
+
+type Status = { phase: 'editing' | 'working' | 'finished'; failure: string | null; focused: string | null };
+
+function createRecordForm<V>(api: AnyFormApi, setDefaults: (values: V) => void): RecordForm<V> {
+  const fields = new Map<string, TextInput | null>();
+  const status = createStore<Status>(() => ({ phase: 'editing', failure: null, focused: null }));
+  let pending: Promise<unknown> | undefined;
+
+  function showFailure(error: unknown): void {
+    const messages = error instanceof InputError ? error.fields : {};
+    const firstShown = [...fields.keys()].find(name => name in messages);
+    api.setErrorMap({ onSubmit: { fields: messages } });
+    const input = firstShown === undefined ? null : fields.get(firstShown);
+    // Focus scrolls a field's error into view. Any other error goes above Save, where it cannot be missed.
+    input?.focus();
+    status.setState({ phase: 'editing', failure: input ? null : describeError(error) });
+  }
+
+  async function run(action: FormAction<V>): Promise<void> {
+    if (status.getState().phase !== 'editing')
+      return;
+    status.setState({ phase: 'working', failure: null });
+    api.setErrorMap({ onSubmit: { fields: {} } });
+    try {
+      await pending;
+      const outcome = await action(api.state.values as V, await getRepository());
+      status.setState({ phase: outcome === 'stay' ? 'editing' : 'finished' });
+      if (outcome !== 'stay') {
+        tickSaved();
+        (outcome ?? goBack)();
+      }
+    }
+    catch (error) {
+      showFailure(error);
+    }
+  }
+
+  return {
+    api,
+    fields,
+    status,
+    set: (name, value) => api.setFieldValue(name, value as never),
+    focus: name => fields.get(name)?.focus(),
+    run: action => void run(action),
+    holdSave(work) {
+      pending = work.catch(() => {});
+      return work;
+    },
+    restart(values) {
+      setDefaults(values);
+      api.reset(values);
+      status.setState({ phase: 'editing' });
+    },
+  };
+}
+
+/** Name each value after its record's column, and an InputError finds its field by itself. */
+export function useRecordForm<V extends object>(initial: () => V): RecordForm<V> {
+  const [defaultValues, setDefaults] = useState(initial);
+  const api = useForm({ defaultValues });
+  const [form] = useState(() => createRecordForm<V>(api, setDefaults));
+  return form;
+}
+
+/** Re-renders the calling component alone when what `select` returns changes. */
+export function useFormValue<V, T>(form: RecordForm<V>, select: (values: V) => T): T {
+  return useStore(form.api.store, state => select(state.values as V));
+}

@@ -1,0 +1,13 @@
+import type { ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { fileUri } from '@/lib/device/files';
+
+type StoredPhotoProps = { path: string; label: string; fit?: ImageProps['contentFit'] };
+
+/** Fills its parent with a photo from the app's storage. */
+export function StoredPhoto({ path, label, fit = 'cover' }: StoredPhotoProps): ReactNode {
+  const { data: uri } = useQuery({ queryKey: ['file', path], queryFn: () => fileUri(path) });
+  return uri ? <Image source={{ uri }} accessibilityLabel={label} contentFit={fit} cachePolicy="memory" style={{ width: '100%', height: '100%' }} /> : null;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { reportScreenShown } from '@/lib/first-screen';
+import { goBack } from '@/lib/navigation';
+import { IconButton } from './button';
+import { Text } from './text';
+
+type ScreenProps = {
+  title: string;
+  /** The first screen has no Back button. */
+  root?: boolean;
+  /** Icon buttons at the right of the header. */
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+export function Screen({ title, root = false, actions, children }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  useEffect(reportScreenShown, []);
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
+        {!root && <IconButton label={t('common.back')} glyph={ChevronLeft} onPress={goBack} />}
+        <Text role="heading" aria-level={1} size={root ? 'large' : 'title'} weight="bold" numberOfLines={1} className="flex-1">{title}</Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A screen's scrolling content, in sections, clear of the home bar. */
+export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView tabIndex={0} contentContainerClassName="gap-6 px-4 pt-2" contentContainerStyle={{ paddingBottom: bottom + 24 }}>{children}</ScrollView>
+  );
+}
