@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 
 /**
@@ -51,3 +53,14 @@ export function localDate(day: Day, time: Time = '00:00'): Date {
 export function daysBetween(from: Day, to: Day): number {
   return Math.round((Date.parse(to) - Date.parse(from)) / 86_400_000);
 }
+
+export function daysAfter(day: Day, days: number): Day {
+  return toDay(addDays(localDate(day, '12:00'), days));
+}
+
+/** A day that the month lacks becomes its last: 31 August plus 6 months is 28 February. */
+export function monthsAfter(day: Day, months: number): Day {
+  return toDay(addMonths(localDate(day, '12:00'), months));
+}
+
+export const DAYS_PER_MONTH = 365.25 / 12;

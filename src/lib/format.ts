@@ -10,7 +10,7 @@ export const NO_FIGURE = '—';
 /** Turns stored values (km, litres) into text in the user's units, currency and language. */
 export type Format = {
   units: Units;
-  labels: Record<'currency' | 'distance' | 'volume' | 'price' | 'consumption', string>;
+  labels: Record<'currency' | 'price' | 'consumption', string> & { distance: UnitChoice['distanceUnit']; volume: UnitChoice['volumeUnit'] };
   distance: (km: number) => string;
   volume: (litres: number) => string;
   money: (amount: number) => string;
@@ -19,6 +19,7 @@ export type Format = {
   consumption: (litresPer100Km: number | null) => string;
   /** `3 Mar`, with the year unless it is this one. */
   day: (date: Day | Moment) => string;
+  fullDay: (date: Day | Moment) => string;
   month: (month: string) => string;
 };
 
@@ -44,6 +45,7 @@ export function createFormat(choice: UnitChoice & { currency: string }): Format 
     costPerDistance: perKm => (perKm === null ? NO_FIGURE : `${currency}${formatNumber(units.perDistance(perKm), 2)}/${distanceUnit}`),
     consumption: value => (value === null ? NO_FIGURE : `${formatNumber(units.consumption(value), 1)} ${consumptionLabel}`),
     day: date => t(date.startsWith(dayOf(now()).slice(0, 4)) ? 'dates.day' : 'dates.dayWithYear', dateParts(date)),
+    fullDay: date => t('dates.dayWithYear', dateParts(date)),
     month: month => t('dates.month', dateParts(month)),
   };
 }

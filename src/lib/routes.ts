@@ -9,6 +9,7 @@ function inCar(carId: string, ...parts: string[]): string {
 export const routes = {
   garage: '/',
   settings: '/settings',
+  currency: '/currency',
   transfer: '/transfer',
   newCar: '/cars/new',
   dashboard: (carId: string): string => inCar(carId),
@@ -16,6 +17,7 @@ export const routes = {
   runningCost: (carId: string): string => inCar(carId, 'running-cost'),
   serviceHistory: (carId: string): string => inCar(carId, 'service-history'),
   reminders: (carId: string): string => inCar(carId, 'reminders'),
+  odometer: (carId: string): string => inCar(carId, 'odometer'),
   fillUp: (carId: string, id = NEW): string => inCar(carId, 'fill-ups', id),
   maintenance: (carId: string, id = NEW): string => inCar(carId, 'maintenance', id),
   extra: (carId: string, id = NEW): string => inCar(carId, 'extras', id),

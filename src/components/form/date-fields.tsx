@@ -28,7 +28,7 @@ export function MomentField<V>({ form, name, label, className }: FieldProps<V, M
 
   function change(nextDay: Day, nextTime: string): void {
     if (nextDay !== day || nextTime !== time)
-      set(toMoment(localDate(nextDay, nextTime)));
+      set(toMoment(new Date(localDate(nextDay, nextTime).setSeconds(nextTime === time ? new Date(value).getSeconds() : 0))));
   }
 
   return (

@@ -6,10 +6,10 @@ import { TextInput } from 'react-native';
 import { useColor } from '../ui/colors';
 import { inputAfter } from './use-form-field';
 
-type FormInputProps<V> = TextInputProps & { form: RecordForm<V>; name: string; label: string; invalid: boolean; inputRef: RefObject<TextInput | null> };
+type FormInputProps<V> = TextInputProps & { form: RecordForm<V>; name: string; label: string; invalid: boolean; onLeave?: () => void; inputRef: RefObject<TextInput | null> };
 
 /** The text box of a field. Its return key moves on to the next one. */
-export function FormInput<V>({ form, name, label, invalid, inputRef, className = '', ...props }: FormInputProps<V>): ReactNode {
+export function FormInput<V>({ form, name, label, invalid, onLeave, inputRef, className = '', ...props }: FormInputProps<V>): ReactNode {
   const [focused, setFocused] = useState(false);
   const resting = focused ? 'border-ink' : 'border-line';
 
@@ -36,7 +36,10 @@ export function FormInput<V>({ form, name, label, invalid, inputRef, className =
         setFocused(true);
         form.status.setState({ focused: name });
       }}
-      onBlur={() => setFocused(false)}
+      onBlur={() => {
+        setFocused(false);
+        onLeave?.();
+      }}
       {...props}
     />
   );

@@ -2,31 +2,47 @@ import type { ReactNode } from 'react';
 import type { FieldProps } from './use-form-field';
 import type { NumberEntry } from '@/lib/number-entry';
 import type { Measure } from '@/lib/units';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readNumber, readsBothWays } from '@/lib/numbers';
 import { FieldFrame } from './field-frame';
 import { FormInput } from './form-input';
 import { useFormField } from './use-form-field';
 
-type NumberFieldProps<V> = FieldProps<V, NumberEntry> & { measure: Measure; unit?: string; hint?: string; placeholder?: string };
+type NumberFieldProps<V> = FieldProps<V, NumberEntry> & {
+  measure: Measure;
+  unit?: string;
+  hint?: string;
+  placeholder?: string;
+  /** A value worked out from other fields. It fills the field for as long as nothing is typed there. */
+  derived?: string;
+};
 
 /** Read its value with `readEntry` and the same measure. */
-export function NumberField<V>({ label, measure, unit, hint, className, ...props }: NumberFieldProps<V>): ReactNode {
+export function NumberField<V>({ label, measure, unit, hint, derived, className, ...props }: NumberFieldProps<V>): ReactNode {
   const { t } = useTranslation();
   const { value, set, error, inputRef } = useFormField<V, NumberEntry>(props.form, props.name);
+  // After the user deletes a derived value it waits as a placeholder, or it would spring back under their thumb.
+  const [cleared, setCleared] = useState(false);
   const fullLabel = unit ? t('common.withUnit', { label, unit }) : label;
   const reading = value.kept === undefined && readsBothWays(value.text) ? t('form.readAs', { value: readNumber(value.text, measure.style) }) : null;
   return (
-    <FieldFrame label={fullLabel} error={error} hint={[reading, hint].filter(Boolean).join(' · ')} className={className}>
+    <FieldFrame label={fullLabel} tag={derived && t('form.derived')} error={error} hint={[reading, hint].filter(Boolean).join(' · ')} className={className}>
       <FormInput
         {...props}
         label={fullLabel}
         inputRef={inputRef}
         invalid={error !== undefined}
-        value={value.text}
+        value={cleared ? value.text : derived ?? value.text}
+        placeholder={derived ?? props.placeholder}
+        className={derived && 'border-dashed bg-card'}
         inputMode={measure.decimals[1] === 0 ? 'numeric' : 'decimal'}
         selectTextOnFocus
-        onChangeText={text => set({ text })}
+        onLeave={() => setCleared(false)}
+        onChangeText={(text) => {
+          setCleared(text === '');
+          set({ text });
+        }}
       />
     </FieldFrame>
   );

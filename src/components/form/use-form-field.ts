@@ -20,12 +20,7 @@ export function useFormField<V, T>(form: RecordForm<V>, name: string): FormField
     return () => void form.fields.delete(name);
   }, [form, name]);
 
-  function set(value: T): void {
-    field.handleChange(value as never);
-    field.setErrorMap({ onSubmit: undefined });
-    form.status.setState({ failure: null });
-  }
-
+  const set = (value: T): void => form.set(name as keyof V & string, value as never);
   return { value: field.state.value as T, set, error: field.state.meta.errorMap.onSubmit as string | undefined, inputRef };
 }
 

@@ -10,8 +10,8 @@ import { tickSaved } from '@/lib/device/haptics';
 import { describeError, InputError } from '@/lib/errors';
 import { goBack } from '@/lib/navigation';
 
-/** Return nothing to go back, `'stay'` if the user backed out, or a function that says what follows the write. */
-export type FormAction<V> = (values: V, repository: Repository) => Promise<void | 'stay' | (() => void)>;
+/** Resolves with true to go back, false if the user backed out, or a function that says what follows the write. */
+export type FormAction<V> = (values: V, repository: Repository) => Promise<boolean | (() => void)>;
 
 export type RecordForm<V> = {
   api: AnyFormApi;
@@ -19,6 +19,7 @@ export type RecordForm<V> = {
   fields: Map<string, TextInput | null>;
   status: StoreApi<Status>;
   set: <K extends keyof V & string>(name: K, value: V[K]) => void;
+  setAll: (values: Partial<V>) => void;
   focus: (name: keyof V & string) => void;
   /** Runs a save or a delete, one at a time. A failure keeps the form open and shows why. */
   run: (action: FormAction<V>) => void;
@@ -33,9 +34,25 @@ type Status = { phase: 'editing' | 'working' | 'finished'; failure: string | nul
 function createRecordForm<V>(api: AnyFormApi, setDefaults: (values: V) => void): RecordForm<V> {
   const fields = new Map<string, TextInput | null>();
   const status = createStore<Status>(() => ({ phase: 'editing', failure: null, focused: null }));
+  let failed = false;
   let pending: Promise<unknown> | undefined;
 
+  function clearErrors(): void {
+    if (!failed)
+      return;
+    failed = false;
+    api.setErrorMap({ onSubmit: { fields: {} } });
+    status.setState({ failure: null });
+  }
+
+  function set(name: string, value: unknown): void {
+    api.setFieldValue(name, value as never);
+    // One field can answer another's error, as a date does an odometer's.
+    clearErrors();
+  }
+
   function showFailure(error: unknown): void {
+    failed = true;
     const messages = error instanceof InputError ? error.fields : {};
     const firstShown = [...fields.keys()].find(name => name in messages);
     api.setErrorMap({ onSubmit: { fields: messages } });
@@ -48,15 +65,15 @@ function createRecordForm<V>(api: AnyFormApi, setDefaults: (values: V) => void):
   async function run(action: FormAction<V>): Promise<void> {
     if (status.getState().phase !== 'editing')
       return;
-    status.setState({ phase: 'working', failure: null });
-    api.setErrorMap({ onSubmit: { fields: {} } });
+    clearErrors();
+    status.setState({ phase: 'working' });
     try {
       await pending;
       const outcome = await action(api.state.values as V, await getRepository());
-      status.setState({ phase: outcome === 'stay' ? 'editing' : 'finished' });
-      if (outcome !== 'stay') {
+      status.setState({ phase: outcome ? 'finished' : 'editing' });
+      if (outcome) {
         tickSaved();
-        (outcome ?? goBack)();
+        (outcome === true ? goBack : outcome)();
       }
     }
     catch (error) {
@@ -68,7 +85,8 @@ function createRecordForm<V>(api: AnyFormApi, setDefaults: (values: V) => void):
     api,
     fields,
     status,
-    set: (name, value) => api.setFieldValue(name, value as never),
+    set,
+    setAll: values => Object.entries(values).forEach(([name, value]) => set(name, value)),
     focus: name => fields.get(name)?.focus(),
     run: action => void run(action),
     holdSave(work) {

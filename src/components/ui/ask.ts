@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { t } from '@/lib/i18n';
 
 export type Choice<V> = { value: V; label: string; detail?: string; danger?: boolean; selected?: boolean };
 
@@ -30,4 +31,12 @@ export function ask<const V>(question: Question<V>): Promise<V | null> {
 
 export async function confirm({ action, danger, ...question }: Omit<Question<true>, 'choices'> & { action: string; danger?: boolean }): Promise<boolean> {
   return await ask({ ...question, choices: [{ value: true, label: action, danger }] }) === true;
+}
+
+/** Runs `remove` if the user confirms, and says whether they did. */
+export async function confirmDelete(question: Pick<Question<true>, 'title' | 'message'>, remove: () => Promise<unknown>): Promise<boolean> {
+  const confirmed = await confirm({ ...question, action: t('common.delete'), danger: true });
+  if (confirmed)
+    await remove();
+  return confirmed;
 }

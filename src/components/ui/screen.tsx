@@ -7,10 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reportScreenShown } from '@/lib/first-screen';
 import { goBack } from '@/lib/navigation';
 import { IconButton } from './button';
-import { Text } from './text';
+import { Detail, Text } from './text';
 
 type ScreenProps = {
   title: string;
+  subtitle?: string;
   /** The first screen has no Back button. */
   root?: boolean;
   /** Icon buttons at the right of the header. */
@@ -18,7 +19,7 @@ type ScreenProps = {
   children: ReactNode;
 };
 
-export function Screen({ title, root = false, actions, children }: ScreenProps): ReactNode {
+export function Screen({ title, subtitle, root = false, actions, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   useEffect(reportScreenShown, []);
@@ -26,7 +27,10 @@ export function Screen({ title, root = false, actions, children }: ScreenProps):
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
       <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
         {!root && <IconButton label={t('common.back')} glyph={ChevronLeft} onPress={goBack} />}
-        <Text role="heading" aria-level={1} size={root ? 'large' : 'title'} weight="bold" numberOfLines={1} className="flex-1">{title}</Text>
+        <View className="flex-1">
+          <Text role="heading" aria-level={1} size={root ? 'large' : 'title'} weight="bold" numberOfLines={2}>{title}</Text>
+          {subtitle ? <Detail numberOfLines={1}>{subtitle}</Detail> : null}
+        </View>
         {actions}
       </View>
       {children}

@@ -7,7 +7,7 @@ import { tv } from 'tailwind-variants/lite';
 const text = tv({
   base: 'tabular-nums',
   variants: {
-    size: { detail: 'text-sm', body: 'text-base', title: 'text-lg', large: 'text-2xl', figure: 'text-5xl/tight' },
+    size: { detail: 'text-sm', body: 'text-base', title: 'text-lg', large: 'text-2xl' },
     weight: { regular: 'font-regular', medium: 'font-emphasis', bold: 'font-strong' },
     color: { ink: 'text-ink', muted: 'text-muted', page: 'text-page', good: 'text-good', due: 'text-due', overdue: 'text-overdue' },
   },

@@ -14,7 +14,7 @@ import { TextField } from '@/components/form/text-field';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { useFormat } from '@/lib/preferences/store';
 import { FUEL_TYPES } from '@/lib/records/car';
-import { parseRow } from '@/lib/records/tables';
+import { parseColumn } from '@/lib/records/tables';
 import { routes } from '@/lib/routes';
 import { addCar, editCar } from './car-data';
 import { carValues, readCarValues } from './car-values';
@@ -27,8 +27,8 @@ export function CarFormScreen({ logbook }: Partial<LogbookProps>): ReactNode {
 
   const save: FormAction<CarValues> = async (values, repository) => {
     const details = readCarValues(values, units);
-    if (logbook && !await confirmReading(logbook, parseRow('cars', { ...logbook.car, ...details }).initialOdometerKm))
-      return 'stay';
+    if (logbook && !await confirmReading(logbook, parseColumn('cars', 'initialOdometerKm', details.initialOdometerKm)))
+      return false;
     const car = await (logbook ? editCar(repository, logbook.car.id, details) : addCar(repository, details));
     return () => router.dismissTo(routes.dashboard(car.id));
   };

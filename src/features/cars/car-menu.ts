@@ -1,6 +1,6 @@
 import type { Repository } from '@/lib/database/repository';
 import type { Car } from '@/lib/records/car';
-import { ask, confirm } from '@/components/ui/ask';
+import { ask, confirmDelete } from '@/components/ui/ask';
 import { t } from '@/lib/i18n';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
@@ -19,6 +19,6 @@ export async function showCarMenu(repository: Repository, car: Car): Promise<voi
     goTo(routes.editCar(car.id));
   if (choice === 'archive')
     await setArchived(repository, car.id, !car.archived);
-  if (choice === 'delete' && await confirm({ title: t('cars.deleteTitle', { name: car.name }), message: t('cars.deleteMessage'), action: t('cars.deleteAction'), danger: true }))
-    await deleteCar(repository, car.id);
+  if (choice === 'delete')
+    await confirmDelete({ title: t('cars.deleteTitle', { name: car.name }), message: t('cars.deleteMessage') }, () => deleteCar(repository, car.id));
 }

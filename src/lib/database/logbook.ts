@@ -4,6 +4,7 @@ import type { Extra } from '../records/extra';
 import type { FillUp } from '../records/fill-up';
 import type { Maintenance } from '../records/maintenance';
 import type { Reminder } from '../records/reminder';
+import type { Row, Table } from '../records/tables';
 import type { Connection } from './sql';
 import { instantOf } from '../dates';
 import { selectRows } from './rows';
@@ -54,11 +55,32 @@ export function countBefore<T>(sorted: readonly T[], isBefore: (item: T) => bool
 }
 
 /** A sorted list without the record `id`, and with `record` in its right place if one is given. */
-export function replaceRecord<T extends Dated>(sorted: readonly T[], id: string, record: T | null): T[] {
+function replaceRecord<T extends Dated>(sorted: readonly T[], id: string, record: T | null): T[] {
   const next = sorted.filter(other => other.id !== id);
   if (record)
     next.splice(countBefore(next, other => compareRecords(other, record) < 0), 0, record);
   return next;
+}
+
+function replaceReminder(reminders: readonly Reminder[], reminder: Reminder, deleted: boolean): Reminder[] {
+  const next = [...reminders];
+  const index = next.findIndex(other => other.id === reminder.id);
+  next.splice(index < 0 ? next.length : index, 1, ...deleted ? [] : [reminder]);
+  return next;
+}
+
+/** The logbook after one of its rows was written or deleted: what `loadLogbook` would now read. */
+export function patchLogbook(logbook: Logbook, table: Table, row: Row<Table>, deleted: boolean): Logbook {
+  if (table === 'cars')
+    return { ...logbook, car: row as Car };
+  if (table === 'reminders')
+    return { ...logbook, reminders: replaceReminder(logbook.reminders, row as Reminder, deleted) };
+  if (table === 'attachments' || table === 'settings')
+    return logbook;
+  const next = { ...logbook, [table]: replaceRecord<Dated>(logbook[table], row.id, deleted ? null : row as Dated) };
+  // The database clears a reminder's link to a deleted record.
+  const unlink = (reminder: Reminder): Reminder => (reminder.maintenanceId === row.id ? { ...reminder, maintenanceId: null } : reminder);
+  return table === 'maintenance' && deleted ? { ...next, reminders: next.reminders.map(unlink) } : next;
 }
 
 export async function loadLogbook(connection: Connection, carId: string): Promise<Logbook | null> {

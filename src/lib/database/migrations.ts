@@ -45,7 +45,7 @@ const MIGRATIONS = [`
     leadDays INTEGER NOT NULL, leadKm REAL NOT NULL, repeatMonths INTEGER, repeatKm REAL,
     status TEXT NOT NULL, startDate TEXT, startOdometerKm REAL, lastDoneAt TEXT, doneOdometerKm REAL,
     maintenanceId TEXT REFERENCES maintenance ON DELETE SET NULL, previousId TEXT,
-    alertDate TEXT, snoozeDate TEXT, distanceAlerted INTEGER NOT NULL, notificationId TEXT
+    alertDate TEXT, snoozedUntil TEXT, distanceAlerted INTEGER NOT NULL, notificationId TEXT
   ) STRICT;
   CREATE INDEX remindersByCar ON reminders (carId);
   CREATE INDEX remindersByRecord ON reminders (maintenanceId);

@@ -1,11 +1,11 @@
 import type { Settings } from '../records/settings';
 import type { Draft, Row, Table } from '../records/tables';
-import type { Dated, Logbook } from './logbook';
+import type { Logbook } from './logbook';
 import type { Connection } from './sql';
 import { UserError } from '../errors';
 import { t } from '../i18n';
 import { parseRow, TABLES } from '../records/tables';
-import { loadLogbook, replaceRecord } from './logbook';
+import { loadLogbook, patchLogbook } from './logbook';
 import { deleteRow, insertRows, selectFilePaths, selectRows, updateRow } from './rows';
 
 export type Reader = {
@@ -60,18 +60,6 @@ export function createTransaction(connection: Connection, logbooks: Map<string, 
     return 'filePath' in row ? (await reader.get('maintenance', row.maintenanceId))!.carId : row.id;
   }
 
-  async function patched(logbook: Logbook, table: Exclude<Table, 'settings'>, row: Row<Table>, deleted: boolean): Promise<Logbook> {
-    let next = logbook;
-    if (table === 'cars')
-      next = { ...next, car: row as Row<'cars'> };
-    if (table === 'fillUps' || table === 'maintenance' || table === 'extras')
-      next = { ...next, [table]: replaceRecord<Dated>(next[table], row.id, deleted ? null : row as Dated) };
-    // Deleting a maintenance record clears the reminders' links to it.
-    if (table === 'reminders' || (table === 'maintenance' && deleted))
-      next = { ...next, reminders: await reader.list('reminders', { carId: next.car.id }) };
-    return next;
-  }
-
   async function note(table: Table, row: Row<Table>, deleted = false): Promise<void> {
     touched.tables.add(table);
     if (table === 'settings') {
@@ -85,7 +73,7 @@ export function createTransaction(connection: Connection, logbooks: Map<string, 
     if (table === 'cars' && deleted)
       logbooks.delete(carId);
     else if (logbook)
-      logbooks.set(carId, await patched(logbook, table, row, deleted));
+      logbooks.set(carId, patchLogbook(logbook, table, row, deleted));
   }
 
   function noteEverything(): void {

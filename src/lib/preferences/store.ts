@@ -3,6 +3,7 @@ import type { Format } from '../format';
 import type { Settings } from '../records/settings';
 import { create } from 'zustand';
 import { SCHEMA_VERSION } from '../database/migrations';
+import { cacheLaunchCar } from '../device/launch-cache';
 import { createFormat } from '../format';
 import { i18n } from '../i18n';
 import { parseRow } from '../records/tables';
@@ -25,4 +26,5 @@ export async function loadPreferences(repository: Repository): Promise<void> {
   if (i18n.language !== settings.language)
     await i18n.changeLanguage(settings.language);
   usePreferences.setState(preferencesOf(settings));
+  cacheLaunchCar(settings.launchCarId);
 }

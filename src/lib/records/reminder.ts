@@ -25,7 +25,7 @@ export const reminderSchema = z.object({
   /** The reminder whose completion started this one. It may have been deleted since. */
   previousId: optional(id),
   alertDate: optional(day),
-  snoozeDate: optional(day),
+  snoozedUntil: optional(moment),
   distanceAlerted: flag(false),
   notificationId: optional(text),
 }).check(z.refine(reminder => reminder.dueDate !== null || reminder.dueOdometerKm !== null, { ...says('errors.noDueTarget'), path: ['dueDate'] }));
@@ -33,4 +33,4 @@ export const reminderSchema = z.object({
 export type Reminder = z.output<typeof reminderSchema>;
 
 /** What this phone has scheduled or shown. It is never exported, and an import works it out afresh. */
-export const ALERT_COLUMNS = ['alertDate', 'snoozeDate', 'distanceAlerted', 'notificationId'] as const;
+export const ALERT_COLUMNS = ['alertDate', 'snoozedUntil', 'distanceAlerted', 'notificationId'] as const;

@@ -50,13 +50,23 @@ export function columnsOf(table: Table): Column[] {
     .map(([name, { def }]) => ({ name, kind: kindOf(def), required: def.type !== 'default' }));
 }
 
-/** Checks a row and fills in its defaults, or throws an InputError with a message for each bad column. */
-export function parseRow<T extends Table>(table: T, draft: Draft<T>): Row<T> {
-  const result = schemas[table].safeParse(draft);
+function parse(schema: z.ZodMiniType, value: unknown, column?: string): unknown {
+  const result = schema.safeParse(value);
   if (result.success)
-    return result.data as Row<T>;
+    return result.data;
   const fields: Record<string, string> = {};
   for (const { path, message } of result.error.issues)
-    fields[String(path[0])] ??= t(i18n.exists(message) ? message as TextKey : 'errors.invalid');
+    fields[column ?? String(path[0])] ??= t(i18n.exists(message) ? message as TextKey : 'errors.invalid');
   throw new InputError(fields);
+}
+
+/** Checks a row and fills in its defaults, or throws an InputError with a message for each bad column. */
+export function parseRow<T extends Table>(table: T, draft: Draft<T>): Row<T> {
+  return parse(schemas[table], draft) as Row<T>;
+}
+
+/** As `parseRow`, for one value. */
+export function parseColumn<T extends Table, K extends keyof Row<T> & string>(table: T, column: K, value: unknown): Row<T>[K] {
+  const shape: Record<string, z.ZodMiniType> = schemas[table].shape;
+  return parse(shape[column]!, value, column) as Row<T>[K];
 }
