@@ -1,6 +1,7 @@
 import type { AMOUNTS } from '@/lib/records/fill-up';
+import type { Measure, Units } from '@/lib/units';
 import Big from 'big.js';
-import { roundMoney } from '@/lib/money';
+import { roundMoney, toCents } from '@/lib/money';
 
 export type Amount = (typeof AMOUNTS)[number];
 
@@ -12,4 +13,15 @@ export function deriveAmount(wanted: Amount, { litres, unitPrice, totalCost }: A
   if (wanted === 'totalCost')
     return roundMoney(new Big(litres).times(unitPrice));
   return totalCost / (wanted === 'litres' ? unitPrice : litres);
+}
+
+const TOLERANCE_CENTS = 5;
+
+/** Whether three typed amounts are as close as a pump's rounding leaves them. */
+export function amountsAgree(amounts: Amounts): boolean {
+  return Math.abs(toCents(deriveAmount('totalCost', amounts)) - toCents(amounts.totalCost)) <= TOLERANCE_CENTS;
+}
+
+export function amountMeasures({ volume, price, money }: Units): Record<Amount, Measure> {
+  return { litres: volume, unitPrice: price, totalCost: money };
 }

@@ -1,0 +1,59 @@
+import type { Tank } from './consumption';
+import type { FillUpValues } from './fill-up-values';
+import type { Place } from './odometer-order';
+import type { AmountsReading } from './typed-amounts';
+import type { Logbook } from '@/lib/database/logbook';
+import type { FillUp } from '@/lib/records/fill-up';
+import type { Units } from '@/lib/units';
+import { median } from 'es-toolkit/math';
+import { cachedBy } from '@/lib/cached-by';
+import { readEntry } from '@/lib/number-entry';
+import { consumptionOf } from './consumption';
+import { readOdometer } from './fill-up-values';
+import { placeOf } from './odometer-order';
+import { readAmounts } from './typed-amounts';
+
+const LONG_GAP_KM = 2000;
+
+/** Something that looks like a slip. None of them blocks a save. */
+export type Doubt = 'farFromStart' | 'longGap' | 'lowTank' | 'highTank';
+
+/** What the form knows while it is being typed in. */
+export type Preview = { place: Place; odometerKm: number | null; amounts: AmountsReading; sinceKm: number | null; litresPer100Km: number | null; doubt: Doubt | null };
+
+const medianOf = cachedBy((tanks: readonly Tank[]) => median(tanks.map(tank => tank.litresPer100Km)));
+
+/** The fill-ups from the last full one up to `place`. */
+function openStretch(fillUps: readonly FillUp[], place: Place, saved: FillUp | null): FillUp[] {
+  let start = place.before - 1;
+  while (start >= 0 && (!fillUps[start]!.isFull || fillUps[start]!.id === saved?.id))
+    start--;
+  return start < 0 ? [] : fillUps.slice(start, place.before).filter(other => other.id !== saved?.id);
+}
+
+function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, odometerKm, sinceKm, litresPer100Km }: Omit<Preview, 'doubt'>): Doubt | null {
+  if (!place.previous)
+    return (odometerKm ?? 0) - (car.initialOdometerKm ?? Infinity) > LONG_GAP_KM ? 'farFromStart' : null;
+  if (!values.missedPrevious && (sinceKm ?? 0) > LONG_GAP_KM)
+    return 'longGap';
+  const { tanks } = consumptionOf(fillUps);
+  if (litresPer100Km === null || tanks.length === 0)
+    return null;
+  const ratio = litresPer100Km / medianOf(tanks);
+  if (ratio < 0.5)
+    return 'lowTank';
+  return ratio > 2 ? 'highTank' : null;
+}
+
+export function previewOf(logbook: Logbook, saved: FillUp | null, values: FillUpValues, units: Units): Preview {
+  const place = placeOf(logbook.fillUps, values.date, saved);
+  const odometerKm = readOdometer(values, place, units);
+  const amounts = readAmounts(values, units, saved);
+  const gap = (odometerKm ?? 0) - (place.previous?.odometerKm ?? Infinity);
+  const sinceKm = gap > 0 ? gap : null;
+  const litres = amounts.state === 'settled' ? amounts.amounts.litres : readEntry(values.litres, units.volume);
+  const draft = { odometerKm, litres, isFull: values.isFull, missedPrevious: values.missedPrevious } as FillUp;
+  const tank = sinceKm && litres ? consumptionOf([...openStretch(logbook.fillUps, place, saved), draft]).tanks[0] : undefined;
+  const preview = { place, odometerKm, amounts, sinceKm, litresPer100Km: tank?.litresPer100Km ?? null };
+  return { ...preview, doubt: doubtAbout(logbook, values, preview) };
+}
