@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import type { FormAction } from '@/components/form/use-record-form';
+import type { LogbookProps } from '@/components/with-logbook';
+import type { NumberEntry } from '@/lib/number-entry';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/form-screen';
+import { NumberField } from '@/components/form/number-field';
+import { confirmReading } from '@/components/form/record-checks';
+import { useRecordForm } from '@/components/form/use-record-form';
+import { confirmDelete } from '@/components/ui/ask';
+import { Detail } from '@/components/ui/text';
+import { latestOdometerKm } from '@/lib/database/readings';
+import { now } from '@/lib/dates';
+import { InputError } from '@/lib/errors';
+import { readEntry } from '@/lib/number-entry';
+import { useFormat } from '@/lib/preferences/store';
+import { parseColumn } from '@/lib/records/tables';
+import { compareKm } from '@/lib/units';
+
+type Values = { readingKm: NumberEntry };
+
+/** Gives reminders a fresh reading without logging a purchase. */
+export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useRecordForm((): Values => ({ readingKm: { text: '' } }));
+  const { car } = logbook;
+  const latestKm = latestOdometerKm(logbook);
+
+  const save: FormAction<Values> = async (values, repository) => {
+    const readingKm = parseColumn('cars', 'readingKm', readEntry(values.readingKm, format.units.distance));
+    // It may correct the last update, but not go below what the records say.
+    const floorKm = latestOdometerKm({ ...logbook, car: { ...car, readingKm: null } }) ?? 0;
+    if (readingKm === null || compareKm(readingKm, floorKm) < 0)
+      throw new InputError({ readingKm: readingKm === null ? t('errors.required') : t('reminders.belowRecords', { reading: format.distance(floorKm) }) });
+    if (!await confirmReading(logbook, readingKm))
+      return false;
+    await repository.update('cars', car.id, { readingKm, readingDate: now() });
+    return true;
+  };
+
+  const forget: FormAction<Values> = (_values, repository) =>
+    confirmDelete({ title: t('reminders.forgetReading', { reading: format.distance(car.readingKm!) }) }, () => repository.update('cars', car.id, { readingKm: null, readingDate: null }));
+
+  return (
+    <FormScreen form={form} title={t('reminders.updateOdometer')} firstFocus="readingKm" onSave={save} onDelete={car.readingKm === null ? undefined : forget}>
+      <NumberField form={form} name="readingKm" label={t('common.odometer')} unit={format.labels.distance} measure={format.units.distance} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
+      <Detail>{t('reminders.updateOdometerHint')}</Detail>
+    </FormScreen>
+  );
+}

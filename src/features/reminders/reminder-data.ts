@@ -1,0 +1,73 @@
+import type { Interval } from './presets';
+import type { Transaction } from '@/lib/database/store';
+import type { Moment } from '@/lib/dates';
+import type { Reminder } from '@/lib/records/reminder';
+import type { Draft } from '@/lib/records/tables';
+import { dayOf, daysAfter, toDay, toMoment } from '@/lib/dates';
+import { newId } from '@/lib/device/ids';
+import { InputError, UserError } from '@/lib/errors';
+import { t } from '@/lib/i18n';
+import { parseColumn, parseRow } from '@/lib/records/tables';
+import { alertTimeOn, chooseAlertDate } from './alert-day';
+import { dueAfter } from './presets';
+
+type Details = Partial<Draft<'reminders'>>;
+
+/** When, and at what reading, a job was done. */
+export type Done = { date: Moment; odometerKm: number | null };
+
+export function addReminder(tx: Transaction, details: Details): Promise<Reminder> {
+  const reminder = parseRow('reminders', { carId: null, title: null, ...details, id: newId() });
+  return tx.insert('reminders', { ...reminder, alertDate: chooseAlertDate(reminder, new Date()) });
+}
+
+async function stored(tx: Transaction, id: string): Promise<Reminder> {
+  const reminder = await tx.get('reminders', id);
+  if (!reminder)
+    throw new UserError(t('errors.recordGone'));
+  return reminder;
+}
+
+/** An alert is armed again only if what it depends on has changed. */
+export async function editReminder(tx: Transaction, id: string, details: Details): Promise<Reminder> {
+  const before = await stored(tx, id);
+  const after = parseRow('reminders', { ...before, ...details });
+  const newDate = after.dueDate !== before.dueDate || after.leadDays !== before.leadDays;
+  const newDistance = after.dueOdometerKm !== before.dueOdometerKm;
+  return tx.update('reminders', id, {
+    ...after,
+    ...newDate && { alertDate: chooseAlertDate(after, new Date()), notificationId: null },
+    ...newDistance && { distanceAlerted: false },
+    ...(newDate || newDistance) && { snoozedUntil: null },
+  });
+}
+
+/** Starts a reminder that falls due one interval after `done`. */
+export function startReminder(tx: Transaction, details: Details & Interval, done: Done): Promise<Reminder> {
+  if (details.repeatKm !== null && done.odometerKm === null)
+    throw new InputError({ odometerKm: t('reminders.needOdometer') });
+  const interval = { repeatMonths: parseColumn('reminders', 'repeatMonths', details.repeatMonths), repeatKm: parseColumn('reminders', 'repeatKm', details.repeatKm) };
+  return addReminder(tx, { ...details, ...dueAfter(dayOf(done.date), done.odometerKm, interval) });
+}
+
+/** Marks a reminder done and starts its successor, if it repeats. A second call changes nothing. */
+export async function completeReminder(tx: Transaction, id: string, done: Done, maintenanceId: string | null = null): Promise<void> {
+  const { status, carId, title, itemType, leadDays, leadKm, repeatMonths, repeatKm } = await stored(tx, id);
+  if (status === 'done')
+    return;
+  // A linked record holds the reading itself, so that correcting the record corrects it everywhere.
+  await tx.update('reminders', id, { status: 'done', lastDoneAt: done.date, doneOdometerKm: maintenanceId ? null : done.odometerKm, maintenanceId, notificationId: null, snoozedUntil: null });
+  if (repeatMonths !== null || repeatKm !== null)
+    await startReminder(tx, { carId, title, itemType, leadDays, leadKm, repeatMonths, repeatKm, previousId: id }, done);
+}
+
+/** Reopens a reminder and removes the successor that its completion started, unless that is done too. */
+export async function undoCompletion(tx: Transaction, id: string): Promise<void> {
+  for (const successor of await tx.list('reminders', { previousId: id, status: 'upcoming' }))
+    await tx.delete('reminders', successor.id);
+  await tx.update('reminders', id, { status: 'upcoming', lastDoneAt: null, doneOdometerKm: null, maintenanceId: null });
+}
+
+export function snoozeReminder(tx: Transaction, id: string): Promise<Reminder> {
+  return tx.update('reminders', id, { snoozedUntil: toMoment(alertTimeOn(daysAfter(toDay(new Date()), 7))) });
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import type { ReminderValues } from './reminder-values';
+import type { FormAction } from '@/components/form/use-record-form';
+import type { RecordProps } from '@/components/with-logbook';
+import type { ItemType } from '@/lib/records/maintenance';
+import type { Reminder } from '@/lib/records/reminder';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DayField } from '@/components/form/date-fields';
+import { FieldFrame } from '@/components/form/field-frame';
+import { FormScreen } from '@/components/form/form-screen';
+import { NumberField } from '@/components/form/number-field';
+import { TextField } from '@/components/form/text-field';
+import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
+import { ChipGroup } from '@/components/ui/chip';
+import { latestOdometerKm } from '@/lib/database/readings';
+import { useFormat } from '@/lib/preferences/store';
+import { ITEM_TYPES } from '@/lib/records/maintenance';
+import { useToday } from '@/lib/use-today';
+import { IntervalFields } from './components/interval-fields';
+import { askToDeleteReminder } from './reminder-actions';
+import { addReminder, editReminder } from './reminder-data';
+import { presetReminder, readReminderValues, reminderValues } from './reminder-values';
+import { askForAlerts } from './use-alert-permission';
+
+export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { units, labels } = format;
+  const today = useToday();
+  const latestKm = latestOdometerKm(logbook);
+  const form = useRecordForm(() => reminderValues(saved ?? { startDate: today, startOdometerKm: latestKm }, format));
+  const itemType = useFormValue(form, values => values.itemType);
+
+  function chooseItem(item: ItemType): void {
+    if (saved || item === 'other')
+      return form.set('itemType', item === 'other' ? null : item);
+    const { leadDays: _days, leadKm: _km, ...preset } = reminderValues(presetReminder(logbook, item, today, format), format);
+    form.setAll(preset);
+  }
+
+  const save: FormAction<ReminderValues> = async (values, repository) => {
+    const details = { ...readReminderValues(values, units), carId: logbook.car.id };
+    await repository.transaction(tx => (saved ? editReminder(tx, saved.id, details) : addReminder(tx, details)));
+    void askForAlerts(repository);
+    return true;
+  };
+
+  const itemLabel = t(saved ? 'reminders.item' : 'reminders.presets');
+  return (
+    <FormScreen form={form} title={t(saved ? 'reminders.edit' : 'reminders.new')} onSave={save} onDelete={saved ? (_values, repository) => askToDeleteReminder(repository, saved) : undefined}>
+      <FieldFrame label={itemLabel}>
+        <ChipGroup label={itemLabel} options={ITEM_TYPES.map(value => ({ value, label: t(`itemTypes.${value}`) }))} value={itemType ?? 'other'} onChange={chooseItem} />
+      </FieldFrame>
+      <TextField form={form} name="title" label={t('reminders.titleField')} />
+      <DayField form={form} name="dueDate" label={t('reminders.dueDate')} />
+      <NumberField form={form} name="dueOdometerKm" label={t('reminders.dueOdometer')} unit={labels.distance} measure={units.distance} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
+      <IntervalFields form={form} />
+      <View className="flex-row gap-3">
+        <NumberField form={form} name="leadDays" label={t('reminders.lead')} unit={t('reminders.daysUnit')} measure={units.count} className="flex-1" />
+        <NumberField form={form} name="leadKm" label={t('reminders.lead')} unit={labels.distance} measure={units.distance} className="flex-1" />
+      </View>
+    </FormScreen>
+  );
+}
