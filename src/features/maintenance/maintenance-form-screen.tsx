@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import type { MaintenanceValues } from './maintenance-values';
+import type { FormAction } from '@/components/form/use-record-form';
+import type { RecordProps } from '@/components/with-logbook';
+import type { Maintenance } from '@/lib/records/maintenance';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipsField } from '@/components/form/choice-fields';
+import { MomentField } from '@/components/form/date-fields';
+import { FormScreen } from '@/components/form/form-screen';
+import { NumberField } from '@/components/form/number-field';
+import { PhotosField } from '@/components/form/photos-field';
+import { confirmReading, refuseFuture } from '@/components/form/record-checks';
+import { TextField } from '@/components/form/text-field';
+import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
+import { FailureScreen } from '@/components/notice-screens';
+import { defaultLeadKm } from '@/features/reminders/presets';
+import { readInterval } from '@/features/reminders/reminder-values';
+import { askForAlerts } from '@/features/reminders/use-alert-permission';
+import { getRepository } from '@/lib/database/connection';
+import { now } from '@/lib/dates';
+import { newId } from '@/lib/device/ids';
+import { readEntry } from '@/lib/number-entry';
+import { useFormat } from '@/lib/preferences/store';
+import { queryKeys } from '@/lib/queries';
+import { MAX_ATTACHMENTS } from '@/lib/records/attachment';
+import { trimmedOrNull } from '@/lib/records/fields';
+import { ITEM_TYPES } from '@/lib/records/maintenance';
+import { parseRow } from '@/lib/records/tables';
+import { FollowUpFields } from './components/follow-up-fields';
+import { PhotoViewer } from './components/photo-viewer';
+import { SuggestedField } from './components/suggested-field';
+import { askToDeleteMaintenance } from './delete-maintenance';
+import { followUpOf } from './follow-up';
+import { namesUsed } from './items';
+import { saveMaintenance } from './maintenance-data';
+import { maintenanceValues, readService } from './maintenance-values';
+
+function MaintenanceForm({ logbook, saved, savedPhotos }: RecordProps<Maintenance> & { savedPhotos: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { units, labels } = format;
+  const form = useRecordForm(() => maintenanceValues(saved, savedPhotos, now(), units));
+  const isCustom = useFormValue(form, values => values.itemType === 'other');
+  const photos = useFormValue(form, values => values.photos);
+  const [viewing, setViewing] = useState<number | null>(null);
+  const earlier = namesUsed(logbook.maintenance);
+
+  const save: FormAction<MaintenanceValues> = async (values, repository) => {
+    refuseFuture(values.date);
+    const service = readService(values, saved, units);
+    const paid = { cost: readEntry(values.cost, units.money), shop: trimmedOrNull(values.shop), notes: trimmedOrNull(values.notes) };
+    const record = parseRow('maintenance', { ...service, ...paid, id: saved?.id ?? newId(), carId: logbook.car.id, createdAt: saved?.createdAt ?? now() });
+    if (!await confirmReading(logbook, record.odometerKm))
+      return false;
+    const offers = followUpOf(logbook, service, format);
+    const next = offers.next && values.remind ? { ...readInterval(values, units), leadKm: defaultLeadKm(format) } : null;
+    await saveMaintenance(repository, record, { isNew: !saved, photos: values.photos, completes: values.complete ? offers.completes : null, next });
+    if (next)
+      void askForAlerts(repository);
+    return true;
+  };
+
+  return (
+    <FormScreen form={form} title={t(saved ? 'maintenance.edit' : 'maintenance.add')} onSave={save} onDelete={saved ? (_values, repository) => askToDeleteMaintenance(repository, saved) : undefined}>
+      <ChipsField form={form} name="itemType" label={t('reminders.item')} options={ITEM_TYPES.map(value => ({ value, label: t(`itemTypes.${value}`) }))} />
+      {isCustom && <SuggestedField form={form} name="customLabel" label={t('maintenance.customLabel')} earlier={earlier.customLabel} />}
+      <View className="flex-row gap-3">
+        <NumberField form={form} name="cost" label={t('maintenance.cost')} unit={labels.currency} measure={units.money} className="flex-1" />
+        <NumberField form={form} name="odometerKm" label={t('common.odometer')} unit={labels.distance} measure={units.distance} placeholder={t('common.optional')} className="flex-1" />
+      </View>
+      <MomentField form={form} name="date" label={t('common.date')} />
+      <FollowUpFields form={form} logbook={logbook} saved={saved} />
+      <SuggestedField form={form} name="shop" label={t('maintenance.shop')} earlier={earlier.shop} />
+      <TextField form={form} name="notes" label={t('maintenance.notes')} multiline />
+      <PhotosField form={form} name="photos" label={t('maintenance.photos', { max: MAX_ATTACHMENTS })} folder="attachments" max={MAX_ATTACHMENTS} onOpen={setViewing} />
+      {viewing !== null && <PhotoViewer paths={photos} first={viewing} onClose={() => setViewing(null)} />}
+    </FormScreen>
+  );
+}
+
+export function MaintenanceFormScreen({ logbook, saved }: RecordProps<Maintenance>): ReactNode {
+  const { data: attachments, error, refetch } = useQuery({
+    queryKey: queryKeys.car(logbook.car.id, 'attachments', saved?.id ?? ''),
+    queryFn: async () => (await getRepository()).list('attachments', { maintenanceId: saved?.id }),
+    enabled: saved !== null,
+    gcTime: 0,
+  });
+  if (saved && !attachments)
+    return error && <FailureScreen error={error} onRetry={() => void refetch()} />;
+  return <MaintenanceForm logbook={logbook} saved={saved} savedPhotos={attachments?.map(attachment => attachment.filePath) ?? []} />;
+}

@@ -1,0 +1,40 @@
+import type { Service } from './follow-up';
+import type { IntervalValues } from '@/features/reminders/reminder-values';
+import type { Moment } from '@/lib/dates';
+import type { NumberEntry } from '@/lib/number-entry';
+import type { ItemType, Maintenance } from '@/lib/records/maintenance';
+import type { Units } from '@/lib/units';
+import { intervalValues } from '@/features/reminders/reminder-values';
+import { entryOf, readEntry } from '@/lib/number-entry';
+import { trimmedOrNull } from '@/lib/records/fields';
+
+export type MaintenanceValues = IntervalValues & Record<'customLabel' | 'shop' | 'notes', string> & {
+  itemType: ItemType;
+  date: Moment;
+  odometerKm: NumberEntry;
+  cost: NumberEntry;
+  photos: string[];
+  /** Whether to take the follow-up's two offers, where they are made. */
+  complete: boolean;
+  remind: boolean;
+};
+
+export function maintenanceValues(saved: Maintenance | null, photos: string[], date: Moment, units: Units): MaintenanceValues {
+  return {
+    itemType: saved?.itemType ?? 'oilChange',
+    customLabel: saved?.customLabel ?? '',
+    date: saved?.date ?? date,
+    odometerKm: entryOf(saved?.odometerKm, units.distance),
+    cost: entryOf(saved?.cost, units.money),
+    shop: saved?.shop ?? '',
+    notes: saved?.notes ?? '',
+    photos,
+    complete: true,
+    remind: false,
+    ...intervalValues({}, units),
+  };
+}
+
+export function readService({ itemType, customLabel, date, odometerKm }: MaintenanceValues, saved: Maintenance | null, units: Units): Service {
+  return { id: saved?.id, itemType, customLabel: itemType === 'other' ? trimmedOrNull(customLabel) : null, date, odometerKm: readEntry(odometerKm, units.distance) };
+}
