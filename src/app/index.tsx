@@ -1,1 +1,1 @@
-export { GarageScreen as default } from '@/features/garage/garage-screen';
+export { HomeScreen as default } from '@/features/shell/home-screen';

@@ -20,7 +20,7 @@ export type RunningCost = {
   costPerKm: number | null;
 };
 
-function spendOf(fuel: number, maintenance: number, extras: number): Spend {
+export function spendOf(fuel: number, maintenance: number, extras: number): Spend {
   return { fuel, maintenance, extras, total: sumMoney([fuel, maintenance, extras], amount => amount) };
 }
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Repository } from '@/lib/database/repository';
 import { useQuery } from '@tanstack/react-query';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
@@ -7,14 +8,25 @@ import { FailureScreen } from '@/components/notice-screens';
 import { useColor } from '@/components/ui/colors';
 import { useFirstScreenShown } from '@/lib/first-screen';
 import { BackgroundWork } from './background-work';
+import { LaunchCar } from './launch-car';
 import { startUp } from './start-up';
+
+function Screens({ repository }: { repository: Repository }): ReactNode {
+  const firstScreenShown = useFirstScreenShown();
+  const page = useColor('page');
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+      <LaunchCar />
+      {firstScreenShown && <BackgroundWork repository={repository} />}
+    </>
+  );
+}
 
 /** The screens, once the database is open; or the reason why it is not. */
 export function AppStack(): ReactNode {
   const { t } = useTranslation();
   const { data: repository, error, isPending, refetch } = useQuery({ queryKey: ['start-up'], queryFn: startUp });
-  const firstScreenShown = useFirstScreenShown();
-  const page = useColor('page');
 
   useEffect(() => {
     if (!isPending)
@@ -23,10 +35,5 @@ export function AppStack(): ReactNode {
 
   if (!repository)
     return error && <FailureScreen root title={t('common.cannotOpenTitle')} error={error} onRetry={() => void refetch()} />;
-  return (
-    <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
-      {firstScreenShown && <BackgroundWork repository={repository} />}
-    </>
-  );
+  return <Screens repository={repository} />;
 }

@@ -11,12 +11,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { FailureScreen } from '@/components/notice-screens';
 import { QuestionHost } from '@/components/ui/question-host';
 import { ToastHost } from '@/components/ui/toast';
+import { loadFonts } from '@/lib/device/fonts';
 import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/queries';
 import { AppStack } from './app-stack';
 import '@/global.css';
 
 void SplashScreen.preventAutoHideAsync();
+loadFonts();
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   return <FailureScreen root error={error} onRetry={resetErrorBoundary} />;

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Detail, Text } from '@/components/ui/text';
 import { showCarMenu } from '@/features/cars/car-menu';
+import { DueBadge } from '@/features/reminders/components/due-badge';
 import { runningCostOf } from '@/features/running-cost/running-cost';
 import { goTo } from '@/lib/navigation';
 import { useFormat } from '@/lib/preferences/store';
@@ -35,6 +36,7 @@ export function CarCard({ car }: { car: Car }): ReactNode {
             {details ? <Detail numberOfLines={1}>{details}</Detail> : null}
           </View>
           <Text size="large" weight="bold">{logbook ? format.costPerDistance(runningCostOf(logbook).costPerKm) : ' '}</Text>
+          {logbook && <DueBadge logbook={logbook} />}
           {car.archived && <Badge color="ink" label={t('garage.archived')} />}
         </View>
       </Pressable>
