@@ -1,0 +1,3 @@
+import { ORIGIN, serveBuild } from './web-server';
+
+serveBuild().on('listening', () => console.log(ORIGIN));
