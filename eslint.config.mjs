@@ -1,4 +1,6 @@
+import { resolve } from 'node:path';
 import antfu from '@antfu/eslint-config';
+import i18nJson from 'eslint-plugin-i18n-json';
 
 // One of the plugins calls this, and Node 20 lacks it.
 Object.groupBy ??= (items, keyOf) => [...items].reduce((groups, item) => ({ ...groups, [keyOf(item)]: [...groups[keyOf(item)] ?? [], item] }), {});
@@ -19,7 +21,7 @@ function layer(files, above, native = [NATIVE]) {
 }
 
 export default antfu(
-  { react: true, typescript: true, stylistic: { semi: true }, markdown: false, yaml: false, pnpm: false, ignores: ['dist*', '.expo'] },
+  { react: true, typescript: true, stylistic: { semi: true }, markdown: false, yaml: false, pnpm: false, jsonc: false, ignores: ['dist*', '.expo'] },
   {
     rules: {
       'ts/consistent-type-definitions': ['error', 'type'],
@@ -42,6 +44,12 @@ export default antfu(
   layer(['src/components/**'], ['app', 'features']),
   layer(['src/lib/**'], ['app', 'features', 'components']),
   layer(['src/lib/{device,database}/**'], ['app', 'features', 'components'], []),
+  {
+    files: ['src/translations/*.json'],
+    plugins: { 'i18n-json': i18nJson },
+    processor: { meta: { name: 'translations' }, ...i18nJson.processors['.json'] },
+    rules: { 'i18n-json/valid-json': 'error', 'i18n-json/identical-keys': ['error', { filePath: resolve('src/translations/en.json') }], 'style/no-multiple-empty-lines': 'off', 'style/spaced-comment': 'off' },
+  },
   { files: ['scripts/**'], rules: { 'no-console': 'off' } },
   { files: TESTS, rules: { 'ts/no-require-imports': 'off', 'react/no-unnecessary-use-prefix': 'off', 'react-hooks/rules-of-hooks': 'off' } },
 );

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { createInstance } from 'i18next';
-import { en, zh } from '@/translations';
+import en from '@/translations/en.json';
+import zh from '@/translations/zh.json';
 
 declare module 'i18next' {
   // eslint-disable-next-line ts/consistent-type-definitions

@@ -10,8 +10,7 @@ export type UnitChoice = {
 };
 
 const KM_PER_MILE = 1.609344;
-const LITRES_PER_US_GALLON = 3.785411784;
-const LITRES_PER_UK_GALLON = 4.54609;
+export const LITRES_PER = { L: 1, gal: 3.785411784, ukGal: 4.54609 };
 
 /** One kind of number: how it is typed, and how it converts between the user's unit and the stored one. */
 export type Measure = {
@@ -48,9 +47,9 @@ function scaled(factor: number, style: NumberStyle, decimals: Measure['decimals'
 
 export function unitsOf({ distanceUnit, volumeUnit }: UnitChoice): Units {
   const km = distanceUnit === 'mi' ? KM_PER_MILE : 1;
-  const litres = volumeUnit === 'gal' ? LITRES_PER_US_GALLON : 1;
+  const litres = LITRES_PER[volumeUnit];
   const consumptionUnit = ({ km: { L: 'litresPer100Km', gal: 'kmPerGallon' }, mi: { L: 'mpgUk', gal: 'mpg' } } as const)[distanceUnit][volumeUnit];
-  const gallon = consumptionUnit === 'mpgUk' ? LITRES_PER_UK_GALLON : LITRES_PER_US_GALLON;
+  const gallon = LITRES_PER[consumptionUnit === 'mpgUk' ? 'ukGal' : 'gal'];
   return {
     distance: scaled(km, 'grouped', [0, 4]),
     volume: scaled(litres, 'decimal', [0, 4]),

@@ -28,7 +28,7 @@ export function GarageScreen(): ReactNode {
           {empty && <EmptyCard glyph={CarFront} title={t('garage.empty')} hint={t('garage.emptyHint')} onPress={addCar} />}
           {[...cars].sort((a, b) => Number(a.archived) - Number(b.archived)).map(car => <CarCard key={car.id} car={car} />)}
           <Button variant={empty ? 'primary' : 'outline'} glyph={Plus} label={t('cars.add')} onPress={addCar} />
-          {empty && <Button variant="plain" label={t('garage.import')} onPress={() => goTo(routes.transfer)} />}
+          {empty && <Button variant="plain" label={t('garage.import')} onPress={() => goTo(routes.import)} />}
         </View>
       </ScreenBody>
     </Screen>

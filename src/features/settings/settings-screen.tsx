@@ -19,7 +19,7 @@ import { routes } from '@/lib/routes';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/lib/units';
 import { ChoiceRow } from './components/choice-row';
 import { NotificationRow } from './components/notification-row';
-import { RowGroup } from './components/row-group';
+import { RowGroup } from '@/components/ui/row-group';
 
 /** Each in its own words, so that it can be found from the other. */
 const LANGUAGE_NAMES = { en: 'English', zh: '中文' };
@@ -29,7 +29,6 @@ export function SettingsScreen(): ReactNode {
   const { settings, format } = usePreferences();
   const { data: cars = [] } = useCars();
   const launchChoices = [{ value: null, label: t('settings.none') }, ...cars.filter(car => !car.archived).map(car => ({ value: car.id, label: car.name }))];
-  const openTransfer = (): void => goTo(routes.transfer);
   return (
     <Screen title={t('garage.settings')}>
       <ScreenBody>
@@ -45,9 +44,9 @@ export function SettingsScreen(): ReactNode {
           <Detail className="pb-2">{t('settings.consumptionIn', { unit: format.labels.consumption })}</Detail>
         </RowGroup>
         <RowGroup title={t('settings.data')}>
-          <Row glyph={Table} title={t('settings.exportCsv')} chevron onPress={openTransfer} />
-          <Row glyph={Archive} title={t('settings.backUp')} chevron onPress={openTransfer} />
-          <Row glyph={Download} title={t('settings.import')} chevron onPress={openTransfer} />
+          <Row glyph={Table} title={t('settings.exportCsv')} chevron onPress={() => goTo(routes.exportCsv)} />
+          <Row glyph={Archive} title={t('settings.backUp')} chevron onPress={() => goTo(routes.backup)} />
+          <Row glyph={Download} title={t('settings.import')} chevron onPress={() => goTo(routes.import)} />
         </RowGroup>
         <Detail className="text-center">{t('settings.privacy')}</Detail>
       </ScreenBody>

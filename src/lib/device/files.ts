@@ -16,7 +16,14 @@ export async function saveFile(folder: PhotoFolder, bytes: Uint8Array): Promise<
   const path = pathIn(folder);
   const file = fileAt(path);
   file.create();
-  file.write(bytes);
+  try {
+    file.write(bytes);
+  }
+  catch (error) {
+    // Half a file would go on taking the room that ran out.
+    file.delete();
+    throw error;
+  }
   return path;
 }
 

@@ -1,0 +1,108 @@
+import type { Role, VolumeUnit } from './columns';
+import type { Sheet } from './find-sheet';
+import type { Decide } from './questions';
+import type { SheetUnits } from './sheet-units';
+import type { Amount, Amounts } from '@/features/fill-ups/amounts';
+import type { Format } from '@/lib/format';
+import type { FillUp } from '@/lib/records/fill-up';
+import type { UnitChoice } from '@/lib/units';
+import { amountsAgree, deriveAmount } from '@/features/fill-ups/amounts';
+import { t } from '@/lib/i18n';
+import { roundMoney } from '@/lib/money';
+import { trimmedOrNull } from '@/lib/records/fields';
+import { AMOUNTS } from '@/lib/records/fill-up';
+import { parseRow } from '@/lib/records/tables';
+import { LITRES_PER, unitsOf } from '@/lib/units';
+import { isBlank } from '../csv/read-csv';
+import { unguardText } from '../csv/text-cells';
+import { badCell, inRow, rowError } from '../row-errors';
+import { dateOrderOf, dayIn, momentOn, readDateCell } from './date-cells';
+import { flagsReader } from './flag-cells';
+import { decimalMarkOf, readDigits, splitNumber } from './number-cells';
+import { unitsOfSheet } from './sheet-units';
+
+/** A fill-up with where it came from. `timed` is false if its row gave only a day. */
+export type Candidate = { fillUp: FillUp; timed: boolean; file: string; row: number };
+
+export type SheetContext = { settings: UnitChoice; format: Format; decide: Decide; newFields: () => Pick<FillUp, 'id' | 'carId' | 'createdAt'> };
+
+/** With all three given, litres and total win. A price that agrees with them is kept as written. */
+function settle(given: Record<Amount, number | null>): Amounts & { derived: Amount | null } {
+  const amounts = { litres: given.litres ?? 0, unitPrice: given.unitPrice ?? 0, totalCost: roundMoney(given.totalCost ?? 0) };
+  // Some logs write 0 for a price they do not know.
+  const [empty, alsoEmpty] = AMOUNTS.filter(name => given[name] === null || (name === 'unitPrice' && given[name] === 0));
+  const bad = alsoEmpty ? (given.litres === null ? 'litres' : alsoEmpty) : AMOUNTS.find(name => name !== empty && amounts[name] === 0);
+  if (bad)
+    throw badCell(bad);
+  const derived = empty ?? (amountsAgree(amounts) ? null : 'unitPrice');
+  return derived ? { ...amounts, [derived]: deriveAmount(derived, amounts), derived } : { ...amounts, derived };
+}
+
+/** A bare "price" is whichever of unit price and total has no column of its own. */
+function moneyRoles({ name, header, columns }: Sheet, decide: Decide): Record<'unitPrice' | 'totalCost', Role> {
+  let meaning: Amount | null = columns.unitPrice ? 'totalCost' : 'unitPrice';
+  if (columns.price && !columns.unitPrice && !columns.totalCost)
+    meaning = decide(`price ${name}`, t('plainCsv.whichPrice', { column: header[columns.price.index] }), [{ value: 'unitPrice', label: t('fillUps.unitPrice') }, { value: 'totalCost', label: t('fillUps.total') }], 'unitPrice');
+  return { unitPrice: 'unitPrice', totalCost: 'totalCost', ...columns.price && meaning && { [meaning]: 'price' } };
+}
+
+/** A sheet's rows as fill-ups, in stored units. Null while a question about it is open. `label` names it in messages. */
+export function readSheetFillUps(sheet: Sheet, label: string, { settings, format, decide, newFields }: SheetContext): { candidates: Candidate[]; units: SheetUnits } | null {
+  const { columns, header } = sheet;
+  const cellOf = (cells: readonly string[], role: Role): string => (columns[role] && cells[columns[role].index]) ?? '';
+  const overfull = sheet.rows.find(({ cells }) => cells.length > header.length && !isBlank(cells.slice(header.length)));
+  if (overfull)
+    throw rowError(label, overfull.number, t('plainCsv.tooManyCells'));
+
+  const rows = sheet.rows.map(({ number, cells }) => {
+    const [text, time] = [cellOf(cells, 'date').trim(), cellOf(cells, 'time').trim()];
+    return { number, cells, text, date: readDateCell(time ? `${text.replace(/ 0?0:00(?::00)?$/, '')} ${time}` : text) };
+  });
+  const roles = moneyRoles(sheet, decide);
+  const mark = decimalMarkOf(sheet, label, decide);
+  const order = dateOrderOf(sheet.name, label, rows, format, decide);
+  if (!mark || !order)
+    return null;
+
+  const units = unitsOfSheet(sheet, roles.unitPrice, settings);
+  const { distance } = unitsOf({ ...settings, distanceUnit: units.distance });
+  const litresPerUnit = LITRES_PER[units.volume];
+  const priceScale = litresPerUnit / LITRES_PER[units.pricePer];
+  const readFlags = flagsReader(sheet);
+
+  function numberIn(cells: readonly string[], role: Role, column: string, volume?: VolumeUnit): number | null {
+    const split = splitNumber(cellOf(cells, role));
+    const value = split ? readDigits(split.digits, mark!) : Number.NaN;
+    const beside = split?.units;
+    const otherUnit = beside && ((beside.distance ?? units.distance) !== units.distance || (beside.volume ?? volume) !== volume || (beside.cents && !units.priceInCents));
+    if (Number.isNaN(value) || otherUnit)
+      throw badCell(column);
+    return value;
+  }
+
+  const candidates = rows.map(({ number, cells, date }) => inRow(label, number, (): Candidate => {
+    const day = date && dayIn(date, order);
+    if (!day)
+      throw badCell('date');
+    const reading = numberIn(cells, 'odometerKm', 'odometerKm');
+    const price = numberIn(cells, roles.unitPrice, 'unitPrice', units.pricePer);
+    const amounts = settle({
+      litres: numberIn(cells, 'litres', 'litres', units.volume),
+      unitPrice: price && (units.priceInCents ? Number(`${price}e-2`) : price) * priceScale,
+      totalCost: numberIn(cells, roles.totalCost, 'totalCost'),
+    });
+    const fillUp = parseRow('fillUps', {
+      ...newFields(),
+      ...readFlags(cells),
+      date: momentOn(day, date),
+      odometerKm: reading && distance.toStored(reading),
+      litres: amounts.litres * litresPerUnit,
+      unitPrice: amounts.unitPrice / litresPerUnit,
+      totalCost: amounts.totalCost,
+      derived: amounts.derived ?? AMOUNTS.find(name => name === cellOf(cells, 'derived')) ?? null,
+      note: trimmedOrNull(unguardText(cellOf(cells, 'note'))),
+    });
+    return { fillUp, timed: date.time !== undefined, file: label, row: number };
+  }));
+  return { candidates, units };
+}

@@ -1,0 +1,23 @@
+import type { DistanceUnit, NamedUnits, Role, VolumeUnit } from './columns';
+import type { Sheet } from './find-sheet';
+import type { UnitChoice } from '@/lib/units';
+import { splitNumber } from './number-cells';
+
+export type SheetUnits = { distance: DistanceUnit; volume: VolumeUnit; pricePer: VolumeUnit; priceInCents: boolean };
+
+/** A unit named in a column's header or first cell wins. Gallons imply miles unless km is named. Settings decide the rest. */
+export function unitsOfSheet({ header, columns, rows }: Sheet, priceRole: Role, settings: UnitChoice): SheetUnits {
+  function named<K extends keyof NamedUnits>(role: Role, kind: K): NamedUnits[K] | undefined {
+    const column = columns[role];
+    return column && (column[kind] || splitNumber(rows[0]?.cells[column.index] ?? '')?.units?.[kind]);
+  }
+  const volume = named('litres', 'volume') ?? named(priceRole, 'volume');
+  const kmNamed = header.some(cell => /(?:\b|\d)km\b|kilomet|公里/i.test(cell));
+  const implied = volume === undefined || volume === 'L' ? settings.distanceUnit : (kmNamed ? 'km' : 'mi');
+  return {
+    distance: named('odometerKm', 'distance') ?? implied,
+    volume: volume ?? settings.volumeUnit,
+    pricePer: named(priceRole, 'volume') ?? volume ?? settings.volumeUnit,
+    priceInCents: named(priceRole, 'cents') === true,
+  };
+}

@@ -1,0 +1,41 @@
+import type { Progress } from './backup/write-backup';
+import type { Repository } from '@/lib/database/repository';
+import { useRef, useState } from 'react';
+import { getRepository } from '@/lib/database/connection';
+import { describeError } from '@/lib/errors';
+
+/** How long a job may keep the screen from drawing. */
+const BREATH_MS = 100;
+
+export type Job = {
+  /** From 0 to 1 while the job runs, else null. */
+  share: number | null;
+  failure: string | null;
+  run: (work: (repository: Repository, progress: Progress) => Promise<void>) => void;
+};
+
+/** Runs one long export or import at a time. */
+export function useJob(): Job {
+  const [state, setState] = useState<Omit<Job, 'run'>>({ share: null, failure: null });
+  const runningRef = useRef(false);
+
+  async function run(work: Parameters<Job['run']>[0]): Promise<void> {
+    if (runningRef.current)
+      return;
+    runningRef.current = true;
+    let drawnAt = Date.now();
+    const progress: Progress = async (share) => {
+      if (Date.now() - drawnAt < BREATH_MS)
+        return;
+      setState({ share, failure: null });
+      await new Promise(resolve => setTimeout(resolve));
+      drawnAt = Date.now();
+    };
+    setState({ share: 0, failure: null });
+    const failure = await getRepository().then(repository => work(repository, progress)).then(() => null, describeError);
+    runningRef.current = false;
+    setState({ share: null, failure });
+  }
+
+  return { ...state, run: work => void run(work) };
+}
