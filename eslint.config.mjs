@@ -26,6 +26,7 @@ export default antfu(
     rules: {
       'ts/consistent-type-definitions': ['error', 'type'],
       'unicorn/filename-case': ['error', { case: 'kebabCase' }],
+      'react-naming-convention/use-state': 'off',
       'react-refresh/only-export-components': 'off',
       // It suggests toSorted and its kin, which the phone's engine lacks.
       'e18e/prefer-array-to-sorted': 'off',

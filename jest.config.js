@@ -1,9 +1,10 @@
 const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const process = require('node:process');
 
 process.env.TZ = process.env.TEST_TZ ?? 'America/Los_Angeles';
 
-const standIns = readdirSync(`${__dirname}/src/testing/stand-ins`).map(name => `<rootDir>/src/testing/stand-ins/${name}`);
+const standIns = readdirSync(join(__dirname, 'src/testing/stand-ins')).map(name => `<rootDir>/src/testing/stand-ins/${name}`);
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -37,6 +37,9 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
         await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
         await inspect(`${String(index).padStart(2, '0')}${path}`);
       }
+      await page.goto('/cars/sample/running-cost');
+      await page.getByRole('heading', { level: 3 }).last().evaluate(heading => heading.scrollIntoView());
+      await inspect('charts');
       await page.goto('/');
       await app.tap(/^Options for|更多操作$/);
       await inspect('menu');

@@ -10,7 +10,7 @@ export class InputError extends UserError {
   }
 }
 
-const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|(?:not|n.t) enough space|out of space|quota/i;
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|n.t enough space|out of space|quota/i;
 
 export function isDiskFull(error: unknown): boolean {
   return DISK_FULL.test(String(error));

@@ -11,7 +11,8 @@ const UNGROUPED = /^(?:\d+[.,]?|\d*[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 function toAscii(text: string): string {
-  return text.normalize('NFKC').replace(/。/g, '.').trim();
+  // Full-width forms and spaces only: NFKC on everything would read 10² as 102.
+  return text.replace(/[\uFF01-\uFF5E\s]/g, character => character.normalize('NFKC')).replace(/。/g, '.').trim();
 }
 
 /** Reads a typed number: null for an empty field, NaN for anything but a number of 0 or more. */

@@ -19,7 +19,7 @@ export const queryKeys = {
 };
 
 export function refreshQueries({ carIds, tables }: Change): void {
-  const keys = carIds === 'all' ? [['car']] : [...carIds].map(id => queryKeys.car(id));
+  const keys = carIds === 'all' ? [['car']] : Array.from(carIds, id => queryKeys.car(id));
   for (const queryKey of tables.has('cars') ? [queryKeys.cars, ...keys] : keys)
     void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { useQuestion } from '@/components/ui/ask';
-import { useLaunch } from '@/features/shell/launch-car';
+import { redirectLaunch, useLaunch } from '@/features/shell/launch-car';
 import { closeRepository, getRepository } from '@/lib/database/connection';
 import { useFirstScreenShown } from '@/lib/first-screen';
 import { queryClient } from '@/lib/queries';
@@ -21,9 +21,12 @@ async function closeApp() {
 }
 
 /** Opens the whole app again, with its database and files as they were left. */
-export async function restartApp(url = '/') {
+export async function restartApp(url = '/', { plainLaunch = false } = {}) {
   await closeApp();
-  running = renderRouter('src/app', { initialUrl: url });
+  // renderRouter starts fake timers afresh, at the real time.
+  const now = Date.now();
+  running = renderRouter('src/app', { initialUrl: plainLaunch ? redirectLaunch({ path: url, initial: true }) : url });
+  jest.setSystemTime(now);
   await waitFor(() => expect(screen.getAllByRole('heading').length).toBeGreaterThan(0), { timeout: 5000 });
   return getRepository();
 }
@@ -47,6 +50,16 @@ export function field(label) {
 
 export async function type(label, text) {
   fireEvent.changeText(await field(label), text);
+}
+
+export async function fill(texts) {
+  for (const [label, text] of Object.entries(texts))
+    await type(label, text);
+}
+
+export async function save(texts = {}) {
+  await fill(texts);
+  await tap('Save');
 }
 
 export async function pickDate(label, date) {

@@ -36,7 +36,7 @@ function SaveBar<V>({ form, onSave, saveLabel }: Pick<FormScreenProps<V>, 'form'
       {failure ? <Detail role="alert" color="overdue">{failure}</Detail> : null}
       <View className="flex-row gap-3">
         {/* The iOS number pads have no return key. Next keeps its place, so a last tap on it cannot hit Save. */}
-        {focused !== null && (
+        {focused !== null && [...form.fields.values()].filter(Boolean).length > 1 && (
           <Button variant="outline" label={t('common.next')} className="flex-1" disabled={!inputAfter(form, focused)} onPress={() => inputAfter(form, focused)?.focus()} />
         )}
         <Button label={saveLabel ?? t('common.save')} className="flex-2" onPress={() => form.run(onSave)} />

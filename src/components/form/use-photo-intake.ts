@@ -1,7 +1,7 @@
 import type { RecordForm } from './use-record-form';
 import type { PhotoFolder } from '@/lib/device/file-paths';
 import type { PhotoSource } from '@/lib/device/photos';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteUnusedFiles } from '@/lib/database/unused-files';
 import { discardTemporary } from '@/lib/device/files';
@@ -18,9 +18,9 @@ type PhotoIntake = { pick: (source: PhotoSource) => void; busy: boolean; denied:
 export function usePhotoIntake<V>(form: RecordForm<V>, name: string, folder: PhotoFolder, max: number): PhotoIntake {
   const { t } = useTranslation();
   const [state, setState] = useState<Omit<PhotoIntake, 'pick'>>({ busy: false, denied: false, problem: null });
-  const [intake] = useState(() => ({ stored: [] as string[], closed: false }));
+  const intakeRef = useRef({ stored: [] as string[], closed: false });
   const staying = (): string[] => (max === 1 ? [] : form.api.getFieldValue(name) as string[]);
-  const tidy = (): void => attempt(repository => deleteUnusedFiles(repository, intake.stored));
+  const tidy = (): void => attempt(repository => deleteUnusedFiles(repository, intakeRef.current.stored));
 
   async function store(uris: string[]): Promise<string | null> {
     const room = max - staying().length;
@@ -29,19 +29,19 @@ export function usePhotoIntake<V>(form: RecordForm<V>, name: string, folder: Pho
     for (const uri of uris.slice(0, room)) {
       try {
         const path = await keepPhoto(folder, uri);
-        intake.stored.push(path);
+        intakeRef.current.stored.push(path);
         form.api.setFieldValue(name, [...staying(), path] as never);
       }
       catch (error) {
         problem = isDiskFull(error) ? describeError(error) : t('photos.unreadable');
       }
     }
-    if (intake.closed)
+    if (intakeRef.current.closed)
       tidy();
     return problem;
   }
 
-  async function take(picking: Promise<string[] | 'denied'>): Promise<void> {
+  async function take(picking: Promise<string[] | 'denied'> | string[]): Promise<void> {
     try {
       const uris = await picking;
       if (uris === 'denied') {
@@ -57,10 +57,10 @@ export function usePhotoIntake<V>(form: RecordForm<V>, name: string, folder: Pho
     }
   }
 
-  const open = useEffectEvent(() => void take(interruptedPhotos()));
+  const open = useEffectEvent(() => void interruptedPhotos().then(take, () => {}));
   const close = useEffectEvent(() => {
-    intake.closed = true;
-    if (intake.stored.length > 0)
+    intakeRef.current.closed = true;
+    if (intakeRef.current.stored.length > 0)
       tidy();
   });
   useEffect(() => {

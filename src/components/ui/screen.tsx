@@ -25,7 +25,7 @@ export function Screen({ title, subtitle, root = false, actions, children }: Scr
   useEffect(reportScreenShown, []);
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
-      <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
+      <View className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
         {!root && <IconButton label={t('common.back')} glyph={ChevronLeft} onPress={goBack} />}
         <View className="flex-1">
           <Text role="heading" aria-level={1} size={root ? 'large' : 'title'} weight="bold" numberOfLines={2}>{title}</Text>

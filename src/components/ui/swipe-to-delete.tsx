@@ -7,9 +7,16 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Icon } from './icon';
 
 const REACH = 72;
+const SPRING_MS = 150;
+
+type SwipeToDeleteProps = {
+  onDelete: () => void;
+  /** The row. It must ignore presses while `pulling`: the browser takes the end of a drag for a click. */
+  children: (pulling: boolean) => ReactNode;
+};
 
 /** Pulling its row far enough to the left calls `onDelete`, which asks first. The row springs back either way. */
-export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }): ReactNode {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const offset = useSharedValue(0);
   const [pulling, setPulling] = useState(false);
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -20,8 +27,8 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
     .onStart(() => setPulling(true))
     .onUpdate(event => offset.set(Math.min(0, Math.max(event.translationX, -2 * REACH))))
     .onEnd((event, completed) => {
-      offset.set(withTiming(0, { duration: 150 }));
-      setPulling(false);
+      offset.set(withTiming(0, { duration: SPRING_MS }));
+      setTimeout(setPulling, SPRING_MS, false);
       if (completed && event.translationX < -REACH)
         onDelete();
     });
@@ -31,8 +38,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
       <View collapsable={false}>
         {pulling && <View className="absolute inset-0 items-end justify-center bg-overdue pr-6"><Icon glyph={Trash} color="page" /></View>}
         <Animated.View style={shifted}>
-          {/* Lifting the finger after a pull is no tap on the row. */}
-          <View className="bg-page" pointerEvents={pulling ? 'none' : 'auto'}>{children}</View>
+          <View className="bg-page">{children(pulling)}</View>
         </Animated.View>
       </View>
     </GestureDetector>

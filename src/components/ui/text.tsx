@@ -5,8 +5,9 @@ import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 
 const text = tv({
-  base: 'tabular-nums',
   variants: {
+    // Only where there are digits: Inter's tabular set also widens the hyphen in "Fill-up".
+    figures: { true: 'tabular-nums' },
     size: { detail: 'text-sm', body: 'text-base', title: 'text-lg', large: 'text-2xl' },
     weight: { regular: 'font-regular', medium: 'font-emphasis', bold: 'font-strong' },
     color: { ink: 'text-ink', muted: 'text-muted', page: 'text-page', good: 'text-good', due: 'text-due', overdue: 'text-overdue' },
@@ -15,10 +16,10 @@ const text = tv({
 });
 
 /** Size, weight and colour are props. `className` is for layout: it is appended, not merged. */
-export type TextProps = NativeTextProps & VariantProps<typeof text>;
+export type TextProps = NativeTextProps & Omit<VariantProps<typeof text>, 'figures'>;
 
 export function Text({ size, weight, color, className, ...props }: TextProps): ReactNode {
-  return <NativeText className={text({ size, weight, color, className })} {...props} />;
+  return <NativeText className={text({ size, weight, color, className, figures: typeof props.children === 'string' && /\d/.test(props.children) })} {...props} />;
 }
 
 /** Secondary text: small and grey unless told otherwise. */

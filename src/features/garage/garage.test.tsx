@@ -96,7 +96,7 @@ it('moves an archived car to the end and stops launching into it', async () => {
   expect((await repository.settings()).launchCarId).toBeNull();
 });
 
-it("starts in the phone's language", async () => {
+it('starts in the phone\'s language', async () => {
   await launchApp({ seed: async () => {
     phone.databases.clear();
     phone.language = 'zh';

@@ -59,5 +59,5 @@ export function spendBars(logbook: Logbook, range: ChartRange, today: Day): Spen
     const period = per === 'month' ? month : month.slice(0, 4);
     periods.set(period, [...periods.get(period) ?? [], month]);
   }
-  return { per, bars: [...periods].map(([period, months]) => ({ period, spend: spendIn(logbook, months) })) };
+  return { per, bars: Array.from(periods, ([period, months]) => ({ period, spend: spendIn(logbook, months) })) };
 }

@@ -9,6 +9,7 @@ import Route from 'lucide-react-native/icons/route';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { Detail } from '@/components/ui/text';
 import { LANGUAGES } from '@/lib/i18n';
@@ -19,7 +20,6 @@ import { routes } from '@/lib/routes';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/lib/units';
 import { ChoiceRow } from './components/choice-row';
 import { NotificationRow } from './components/notification-row';
-import { RowGroup } from '@/components/ui/row-group';
 
 /** Each in its own words, so that it can be found from the other. */
 const LANGUAGE_NAMES = { en: 'English', zh: '中文' };
@@ -27,7 +27,9 @@ const LANGUAGE_NAMES = { en: 'English', zh: '中文' };
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings, format } = usePreferences();
-  const { data: cars = [] } = useCars();
+  const { data: cars = [], isPending } = useCars();
+  if (isPending)
+    return null;
   const launchChoices = [{ value: null, label: t('settings.none') }, ...cars.filter(car => !car.archived).map(car => ({ value: car.id, label: car.name }))];
   return (
     <Screen title={t('garage.settings')}>

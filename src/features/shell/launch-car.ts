@@ -6,7 +6,7 @@ import { usePreferences } from '@/lib/preferences/store';
 import { routes } from '@/lib/routes';
 
 /** `/`, `tankful://` and Expo Go's `exp://host:port` with or without its `/--/`. */
-const ROOT_ADDRESS = /^(?:tankful:\/\/|exps?:\/\/[^/]+(?:\/--)?)?\/?(?:\?.*)?$/;
+const ROOT_ADDRESS = /^(?:tankful:\/\/|exps?:\/\/[^/?]+(?:\/--)?)?\/?(?:\?.*)?$/;
 
 /** `guess` is the screen that the cache opened; `settled` says that the database has had its word. */
 export const useLaunch = create(() => ({ guess: routes.garage, settled: false }));

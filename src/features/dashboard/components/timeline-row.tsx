@@ -25,10 +25,12 @@ export function TimelineRow({ item }: { item: TimelineItem }): ReactNode {
   const detail = [format.day(date), odometerKm !== null && format.distance(odometerKm), note?.replace(/\s+/g, ' ')].filter(Boolean).join(' · ');
   return (
     <SwipeToDelete onDelete={() => attempt(askToDelete)}>
-      <Row glyph={glyph} title={title} value={format.money(amount)} className="px-4" onPress={() => goTo(route)}>
-        <Detail numberOfLines={1}>{detail}</Detail>
-        {verdict && <Detail color={verdict.color}>{verdict.text}</Detail>}
-      </Row>
+      {pulling => (
+        <Row disabled={pulling} glyph={glyph} title={title} value={format.money(amount)} className="px-4" onPress={() => goTo(route)}>
+          <Detail numberOfLines={1}>{detail}</Detail>
+          {verdict && <Detail color={verdict.color}>{verdict.text}</Detail>}
+        </Row>
+      )}
     </SwipeToDelete>
   );
 }

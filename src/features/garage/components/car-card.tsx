@@ -18,11 +18,15 @@ import { useFormat } from '@/lib/preferences/store';
 import { useLogbook } from '@/lib/queries';
 import { routes } from '@/lib/routes';
 
+/** More characters than this would not fit beside the photo in the large size. */
+const LONG_FIGURE = 9;
+
 export function CarCard({ car }: { car: Car }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: logbook } = useLogbook(car.id);
   const details = [car.plate, [car.make, car.model].filter(Boolean).join(' ')].filter(Boolean).join(' · ');
+  const cost = logbook ? format.costPerDistance(runningCostOf(logbook).costPerKm) : ' ';
   const showMenu = (): void => attempt(repository => showCarMenu(repository, car));
   return (
     <View>
@@ -35,7 +39,7 @@ export function CarCard({ car }: { car: Car }): ReactNode {
             <Text weight="medium" numberOfLines={2}>{car.name}</Text>
             {details ? <Detail numberOfLines={1}>{details}</Detail> : null}
           </View>
-          <Text size="large" weight="bold">{logbook ? format.costPerDistance(runningCostOf(logbook).costPerKm) : ' '}</Text>
+          <Text size={cost.length > LONG_FIGURE ? 'title' : 'large'} weight="bold">{cost}</Text>
           {logbook && <DueBadge logbook={logbook} />}
           {car.archived && <Badge color="ink" label={t('garage.archived')} />}
         </View>

@@ -62,9 +62,10 @@ function peel(text: string, isName: (rest: string) => boolean): { rest: string; 
 }
 
 function describe(units: readonly Unit[], text: string): NamedUnits {
+  const volume = units.find(unit => unit === 'L' || unit === 'gal' || unit === 'ukGal');
   return {
     distance: units.find(unit => unit === 'km' || unit === 'mi'),
-    volume: units.find(unit => unit === 'L' || unit === 'gal' || unit === 'ukGal'),
+    volume: volume === 'gal' && /\b(?:uk|imp|imperial)\b/.test(text) ? 'ukGal' : volume,
     cents: units.includes('cents') || text.includes('¢'),
     currency: units.includes('currency') || CURRENCY_SIGN.test(text),
   };
@@ -72,7 +73,7 @@ function describe(units: readonly Unit[], text: string): NamedUnits {
 
 /** The units written beside a number, as in `40 L` or `$3.459/gal`; null if there is other text. */
 export function unitsBeside(text: string): NamedUnits | null {
-  const lower = text.toLowerCase().replace(/^(?:us|hk|nt|cn|a|c|r)(?=[$¥])/, '');
+  const lower = text.toLowerCase().replace(/^(?:us|hk|nt|cn|[acr])(?=[$¥])/, '');
   const { rest, units } = peel(lower, left => left === '');
   return rest === '' && !/[^a-z\u4E00-\u9FFF\s/.$¢£¥€₹₩₽₺฿]/.test(lower) ? describe(units, lower) : null;
 }

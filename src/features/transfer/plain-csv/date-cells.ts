@@ -32,10 +32,10 @@ function readTime([, period = '', hour, minute, second = '0', half = '', zone]: 
 }
 
 function readDay(text: string): DateCell | null {
-  const numeric = /^(\d{1,4}) ?([-/.年 ]) ?(\d{1,2}) ?[-/.月 ] ?(\d{1,4}) ?[.日号]?$/.exec(text) ?? /^(\d{4})()(\d\d)(\d\d)$/.exec(text);
+  const numeric = /^(\d{1,4}) ?[-/.年 ] ?(\d{1,2}) ?[-/.月 ] ?(\d{1,4}) ?[.日号]?$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (numeric) {
-    const [, first = '', mark, middle, last = ''] = numeric;
-    return { parts: [first, middle, last].map(Number), order: first.length > 2 || mark === '年' ? 'ymd' : undefined, shortYear: last.length === 2 };
+    const [, first = '', middle, last = ''] = numeric;
+    return { parts: [first, middle, last].map(Number), order: first.length > 2 || text.includes('年') ? 'ymd' : undefined, shortYear: last.length === 2 };
   }
   if (/^[2-6]\d{4}(?:[.,]\d+)?$/.test(text)) {
     const iso = new Date(Math.round((Number(text.replace(',', '.')) - SERIAL_EPOCH) * 86_400) * 1000).toISOString();

@@ -3,8 +3,8 @@ import type { Sheet } from './find-sheet';
 import { badCell } from '../row-errors';
 
 const TICK = /^[x✓✔√☑✅*]$/;
-const YES = /^(?:true|t|yes|y|1(?:[.,]0+)?|on|是|是的|对|有|真)$/;
-const NO = /^(?:false|f|no|n|0(?:[.,]0+)?|off|[否不无假✗✘×❌☐-]|不是|没有)$/;
+const YES = /^(?:true|t|yes|[y是对有真]|1(?:[.,]0+)?|on|是的)$/;
+const NO = /^(?:false|f|no|[n否不无假✗✘×❌☐\-]|0(?:[.,]0+)?|off|不是|没有)$/;
 const FULL = /^(?:full|full tank|加满|已加满|满)$/;
 const PARTIAL = /^(?:partial|part|not full|未加满|未满|没加满|部分)$/;
 const MISSED = /^(?:missed|漏记)$/;
@@ -17,7 +17,7 @@ function flagReader({ columns, rows }: Sheet, role: Role & keyof typeof OWN_WORD
   if (index === undefined)
     return () => undefined;
   const wordOf = (cell = ''): string => cell.normalize('NFKC').replace(/\uFE0F/g, '').trim().toLowerCase();
-  const words = new Map([...new Set(rows.map(row => row.cells[index]))].map(cell => [cell, wordOf(cell)]));
+  const words = new Map(Array.from(new Set(rows.map(row => row.cells[index])), cell => [cell, wordOf(cell)]));
   const used = [...words.values()];
   const [yes, no] = OWN_WORDS[role];
   // In a column of ticks a blank means no, and beside a real tick an x is a cross.

@@ -21,7 +21,7 @@ export function splitNumber(cell: string): { digits: string; units?: NamedUnits 
   if (BARE.test(cell))
     return { digits: cell };
   const text = cell.normalize('NFKC').replace(/。/g, '.').trim().replace(/^'/, '');
-  if (/^(?:[-–—]|n\/a|null|)$/i.test(text))
+  if (/^(?:[-–—]|n\/a|null)?$/i.test(text))
     return { digits: '' };
   const scientific = /^(\d)([.,]?)(\d*)e([-+]?\d\d?)$/i.exec(text);
   if (scientific)

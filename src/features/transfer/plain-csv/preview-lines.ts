@@ -1,5 +1,5 @@
-import type { PlainFiles } from '../open-files';
 import type { Line } from '../components/summary-card';
+import type { PlainFiles } from '../open-files';
 import type { ImportPlan } from './plan-import';
 import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';

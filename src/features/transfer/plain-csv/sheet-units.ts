@@ -11,13 +11,16 @@ export function unitsOfSheet({ header, columns, rows }: Sheet, priceRole: Role, 
     const column = columns[role];
     return column && (column[kind] || splitNumber(rows[0]?.cells[column.index] ?? '')?.units?.[kind]);
   }
-  const volume = named('litres', 'volume') ?? named(priceRole, 'volume');
+  const both = [named('litres', 'volume'), named(priceRole, 'volume')];
+  // A file has one kind of gallon, even if only one column says which.
+  const [filled, pricePer] = both.map(unit => (unit === 'gal' && both.includes('ukGal') ? 'ukGal' : unit));
+  const volume = filled ?? pricePer;
   const kmNamed = header.some(cell => /(?:\b|\d)km\b|kilomet|公里/i.test(cell));
   const implied = volume === undefined || volume === 'L' ? settings.distanceUnit : (kmNamed ? 'km' : 'mi');
   return {
     distance: named('odometerKm', 'distance') ?? implied,
     volume: volume ?? settings.volumeUnit,
-    pricePer: named(priceRole, 'volume') ?? volume ?? settings.volumeUnit,
+    pricePer: pricePer ?? volume ?? settings.volumeUnit,
     priceInCents: named(priceRole, 'cents') === true,
   };
 }

@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { toMoment } from '@/lib/dates';
+import { field, fill, launchApp, pickDate, restartApp, save, see, seeFigure, tap } from '@/testing/app';
+import { phone } from '@/testing/phone';
+import { aCar, aFillUp, insertLogbook } from '@/testing/records';
+
+function open(fillUps = [aFillUp(10000), aFillUp(10500)], initialOdometerKm = 10000) {
+  return launchApp({ url: '/cars/car', seed: repository => insertLogbook(repository, { car: aCar({ initialOdometerKm }), fillUps }) });
+}
+
+it('checks 3 to 6: two fill-ups, a refused one and a wash', async () => {
+  const repository = await open([]);
+  await tap('Fill-up');
+  await fill({ 'Odometer': '10000', 'Litres': '40', 'Unit price': '8.00' });
+  expect(await field('Total')).toHaveDisplayValue('320.00');
+  await save();
+  await tap('Fill-up');
+  await save({ Odometer: '10500', Litres: '40', Total: '320' });
+  await see('Saved · 8.0 L/100km');
+  await seeFigure('¥0.64/km');
+  expect(notificationAsync).toHaveBeenCalledTimes(2);
+
+  await tap('Fill-up');
+  await save({ Odometer: '10400', Litres: '40', Total: '320' });
+  await see(/^Must be above 10,500 km, logged on/);
+  expect(await repository.list('fillUps')).toHaveLength(2);
+  await tap('Back');
+  await tap('Discard');
+
+  await tap('Add');
+  await tap('Extra');
+  await save({ Amount: '30' });
+  await restartApp('/cars/car');
+  await seeFigure('¥0.70/km');
+  await see('Extras ¥30.00');
+  await tap(/^Wash/);
+  await save({ Amount: '80' });
+  await seeFigure('¥0.80/km');
+  await tap(/^Wash/);
+  await tap('Delete');
+  await tap('Delete');
+  await seeFigure('¥0.64/km');
+});
+
+it('keeps the form open when the write fails, and saves a double tap once', async () => {
+  const repository = await open();
+  await tap('Fill-up');
+  jest.spyOn(phone.databases.get('tankful.db'), 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  await save({ Odometer: '11000', Litres: '40', Total: '320' });
+  await see(/^The storage is full/);
+  expect(await field('Odometer')).toHaveDisplayValue('11000');
+  const button = screen.getByRole('button', { name: 'Save' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await see('Saved · 8.0 L/100km');
+  expect(await repository.list('fillUps')).toHaveLength(3);
+});
+
+it('changes only the note when only the note is edited, in other units too', async () => {
+  const saved = aFillUp(10000.123456, 200 / 7.85, { unitPrice: 7.85, totalCost: 200, derived: 'litres', date: '2026-03-01T07:30:00+08:00' });
+  const repository = await open([saved]);
+  await repository.update('settings', 'settings', { distanceUnit: 'mi', volumeUnit: 'gal' });
+  await tap(/^6\.73 gal/);
+  await save({ Note: 'motorway' });
+  expect(await repository.list('fillUps')).toEqual([{ ...saved, note: 'motorway' }]);
+});
+
+it('keeps the time when the day changes, and refuses the future', async () => {
+  const repository = await open([aFillUp(10000, 40, { date: toMoment(new Date(2025, 2, 1, 7, 30, 15)) })]);
+  await tap(/^40 L/);
+  await pickDate('Date', new Date(Date.now() + 2 * 86_400_000));
+  await save();
+  await see('Cannot be in the future');
+  await pickDate('Date', new Date(2025, 6, 4));
+  await save();
+  expect((await repository.list('fillUps'))[0].date).toBe(toMoment(new Date(2025, 6, 4, 7, 30, 15)));
+});
+
+it('asks about a reading far beyond the latest, and shows how a number was read', async () => {
+  const repository = await open();
+  await tap('Fill-up');
+  await fill({ Odometer: '110.000', Litres: '40', Total: '320' });
+  await see('Read as 110000');
+  await save();
+  await see('Is 110,000 km right?');
+  await tap('Correct it');
+  await fill({ Odometer: '11000', Litres: '10' });
+  await tap('Not a full tank');
+  await save();
+  expect((await repository.list('fillUps'))[2]).toMatchObject({ odometerKm: 11000, isFull: false });
+});
+
+it('offers to count from a first fill-up far past the starting odometer', async () => {
+  const repository = await open([], 0);
+  await tap('Fill-up');
+  await fill({ Odometer: '8000', Litres: '40', Total: '320' });
+  await tap('Start counting from this fill-up', 'switch');
+  await tap('Save and add another');
+  await save({ Odometer: '8500', Litres: '40', Total: '320' });
+  await seeFigure('¥0.64/km');
+  expect((await repository.get('cars', 'car')).initialOdometerKm).toBeNull();
+});
+
+it('offers to mark the gap that a deletion leaves, and to clear it when it is filled', async () => {
+  const repository = await open([10000, 10500, 11000].map((km, index) => aFillUp(km, 40, { date: `2025-03-${index + 1}0T12:00:00Z` })));
+  await tap(/10,500 km/);
+  await tap('Delete');
+  await tap(/^Delete and mark as missed/);
+  await see('No figure: one was missed before it');
+  await tap('Fill-up');
+  await pickDate('Date', new Date(2025, 2, 20));
+  await save({ Odometer: '10500', Litres: '40', Total: '320' });
+  await tap('Yes, clear the mark');
+  expect((await repository.list('fillUps')).map(fillUp => fillUp.missedPrevious)).toEqual([false, false, false]);
+});

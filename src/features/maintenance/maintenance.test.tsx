@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import { createFormat } from '@/lib/format';
+import { field, fill, launchApp, save, see, seeFigure, tap } from '@/testing/app';
+import { storedFiles } from '@/testing/device';
+import { phone } from '@/testing/phone';
+import { aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
+import { followUpOf } from './follow-up';
+import { describeLastDone } from './last-done';
+
+const format = createFormat({ distanceUnit: 'km', volumeUnit: 'L', currency: '¥' });
+const on = (day, odometerKm) => ({ date: `${day}T12:00:00Z`, odometerKm });
+const open = (parts = {}) => launchApp({ url: '/cars/car', seed: repository => insertLogbook(repository, { fillUps: [aFillUp(10000), aFillUp(10500)], ...parts }) });
+
+async function newRecord() {
+  await tap('Add');
+  await tap('Maintenance');
+}
+
+describe('what a service offers', () => {
+  const offer = (parts, service = on('2026-03-01', 20000)) => followUpOf(aLogbook(parts), { itemType: 'oilChange', customLabel: null, ...service }, format);
+  const earlier = [aService(on('2025-07-01', 12480))];
+
+  it('is the owner\'s last interval, or else a preset', () => {
+    expect(offer({}).next).toEqual({ repeatMonths: 6, repeatKm: 5000 });
+    expect(offer({ maintenance: earlier }).next).toEqual({ repeatMonths: 8, repeatKm: 7500 });
+  });
+
+  it('is nothing for an old receipt', () => {
+    expect(offer({ maintenance: earlier }, on('2024-01-01', 100))).toEqual({ completes: null, next: null });
+    expect(offer({ reminders: [aReminder({ dueOdometerKm: 30000, startDate: '2026-04-01' })] })).toEqual({ completes: null, next: null });
+  });
+
+  it('is to complete a reminder with the same item or title, and no other', () => {
+    const reminders = [{ itemType: 'oilChange', title: 'Lube' }, { title: 'OIL CHANGE' }, { itemType: 'tyres' }].map(fields => aReminder({ dueOdometerKm: 1, ...fields }));
+    expect(reminders.map(reminder => offer({ reminders: [reminder] }).completes === reminder)).toEqual([true, true, false]);
+  });
+});
+
+it('says how long ago an item was done', () => {
+  expect(describeLastDone(on('2025-10-01', 10000), '2026-03-01', 14200, format)).toBe('Last done 4,200 km and 5 months ago');
+});
+
+it('keeps up to five photos, shows them, and removes the files of those that go', async () => {
+  const repository = await open();
+  await newRecord();
+  phone.photos = Array.from({ length: 6 }).fill({ width: 10, height: 10 });
+  await tap('Choose photo');
+  await see(/^There is room for 5/);
+  await save({ Cost: '600', Odometer: '11000' });
+  await seeFigure('¥0.92/km');
+  await tap(/^Oil change/);
+  await tap('Photo 5');
+  await tap('Next photo');
+  await see('Photo 1 of 5');
+  await tap('Close');
+  await tap('Remove photo 1');
+  expect(await storedFiles()).toHaveLength(5);
+  await save();
+  expect((await repository.list('attachments')).map(attachment => attachment.filePath).sort()).toEqual(await storedFiles());
+  expect(await storedFiles()).toHaveLength(4);
+  await tap(/^Oil change/);
+  await tap('Delete');
+  await tap('Delete');
+  await seeFigure('¥0.64/km');
+  expect(await storedFiles()).toEqual([]);
+});
+
+it('suggests earlier names, allows a free job, and starts the next reminder', async () => {
+  const repository = await open({ maintenance: [aService({ itemType: 'other', customLabel: 'Coolant', shop: 'Riverside' })] });
+  await newRecord();
+  await tap('Other', 'radio');
+  await save({ Cost: '0' });
+  await see('Fill this in');
+  await tap('Coolant');
+  await tap('Riverside');
+  await tap('Create next reminder', 'switch');
+  await fill({ 'Repeat \\(months': '', 'Repeat \\(km': '30000' });
+  await save();
+  await see('Needed for the next reminder’s distance');
+  await save({ Odometer: '11000' });
+  expect((await repository.list('maintenance')).slice(1)).toMatchObject([{ customLabel: 'Coolant', shop: 'Riverside', cost: 0 }]);
+  expect(await repository.list('reminders')).toMatchObject([{ title: 'Coolant', dueOdometerKm: 41000, dueDate: null }]);
+  await tap('Service history');
+  await see('Upcoming: 30,000 km left');
+});
+
+it('completes the matching reminder from the form, and unlinks it when the record is deleted', async () => {
+  const repository = await open({ reminders: [aReminder({ dueOdometerKm: 11000, repeatKm: 5000 })] });
+  await newRecord();
+  await save({ Cost: '300', Odometer: '10900' });
+  const [record] = await repository.list('maintenance');
+  expect(await repository.list('reminders')).toMatchObject([{ status: 'done', maintenanceId: record.id }, { dueOdometerKm: 15900 }]);
+  await repository.delete('maintenance', record.id);
+  expect((await repository.list('reminders'))[0]).toMatchObject({ status: 'done', maintenanceId: null });
+});
+
+it('makes the linked record from Mark done', async () => {
+  const repository = await open({ reminders: [aReminder({ dueOdometerKm: 10600 })] });
+  await tap('Mark done');
+  expect(await field('Odometer')).toHaveDisplayValue('10500');
+  await tap('Also add a maintenance record', 'switch');
+  await save({ Cost: '180' });
+  await seeFigure('¥1.00/km');
+  expect(screen.queryByText('Due')).toBeNull();
+  expect(await repository.list('maintenance')).toMatchObject([{ itemType: 'oilChange', odometerKm: 10500, id: (await repository.list('reminders'))[0].maintenanceId }]);
+});

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { strToU8, zipSync } from 'fflate';
+import { dayOf, localDate, toMoment } from '@/lib/dates';
+import { sourceOfBytes } from '@/lib/device/byte-source';
+import { parseRow } from '@/lib/records/tables';
+import { aCar, aFillUp, aLogbook, aService } from '@/testing/records';
+import { tableToCsv } from '../backup/tables';
+import { openFiles } from '../open-files';
+import { planImport } from './plan-import';
+
+async function planOf(content, { answers = {}, stored = null, units = {} } = {}) {
+  const files = await openFiles([sourceOfBytes('log.csv', typeof content === 'string' ? strToU8(content) : content)]);
+  const settings = parseRow('settings', { schemaVersion: 1, ...units });
+  return { files, ...planImport(files, { logbook: stored && aLogbook({ fillUps: stored }), settings, answers, newId: randomUUID }) };
+}
+
+async function rowsOf(content, options = {}) {
+  const { plan, problem, questions } = await planOf(content, options);
+  if (!plan)
+    throw new Error(problem ?? questions[0].prompt);
+  return plan.fillUps.sort((a, b) => a.odometerKm - b.odometerKm);
+}
+
+const HEAD = 'date,odometer,litres,total\n';
+
+it.each([
+  'date,odometer,litres,total,full\n2025-04-02,41200,30.5,55.2,yes\n2025-04-19,41650,12,1021.6,no\n',
+  '\uFEFFMy car;;\r\n;;\r\nFull tank;Total (€);Litres;Odometer (km);Date\r\nNo;1.021,60;12,00;41.650;19.04.2025\r\n\r\nYes;55,20 €;30,50;41.200;02.04.2025\r\n;1.076,80;42,5;;Total\r\n',
+  'Date\tOdo\tFuel (L)\tCost\tPartial\rApr 2nd, 2025\t41,200 km\t30.5\t$55.20\t\rSat 19 April 2025 6:05 PM\t41,650 km\t12\t$1,021.60\tx\r',
+  '加油日期，里程（公里），加油量（升），实付金额（元），是否加满\n2025年4月2日 下午3:05，41200，３０.５，55.2，是\n2025/4/19，41650，12，1021.6，否',
+  'sep=,\nDate, Mileage, Quantity, "Total cost", "Fill type", Note\n, km, L, EUR, , \n4/2/25, 4.12E+04, 30.5, 55.2, Full, "a, b"\n4/19/25, 41650, 12, "1,021.60", Partial, \nExported from my notebook',
+  'date|odometer|volume|price|unit price|isFull\n45749|41200|30.5|55.2|9|TRUE\n45766|41650|12|1021.6|0|FALSE\n45766|41650|12|1021.6|0|FALSE',
+])('reads the same two fill-ups however they are written (case %#)', async (text) => {
+  expect((await rowsOf(text)).map(row => [dayOf(row.date), row.odometerKm, row.litres, row.totalCost, row.isFull])).toEqual([['2025-04-02', 41200, 30.5, 55.2, true], ['2025-04-19', 41650, 12, 1021.6, false]]);
+});
+
+it.each([
+  ['odometer,gallons,price', {}, [1609.344, 15 * 3.785411784, 51.89]],
+  ['Odometer (km),gallons,price', {}, [1000, 15 * 3.785411784, 51.89]],
+  ['odometer,volume,price', { distanceUnit: 'mi', volumeUnit: 'gal' }, [1609.344, 15 * 3.785411784, 51.89]],
+  ['odometerKm,litres,unitPrice', { distanceUnit: 'mi', volumeUnit: 'gal' }, [1000, 15, 51.89]],
+  ['miles,Fuel (UK gal),Cost per gallon (UK)', {}, [1609.344, 15 * 4.54609, 51.89]],
+  ['odometer,litres,Price (p/l)', {}, [1000, 15, 0.52]],
+])('takes the units of "%s"', async (header, units, expected) => {
+  const [row] = await rowsOf(`date,${header}\n2025-01-01,1000,15,3.459`, { units });
+  expect([row.odometerKm, row.litres, row.totalCost]).toEqual(expected);
+});
+
+it('lets litres and total win, and reads the missed flag', async () => {
+  expect(await rowsOf('date,odometer,litres,unit price,total,missed_fuelup,note\n2025-01-01,1000,25,8,180,1,\'=x')).toMatchObject([{ unitPrice: 7.2, totalCost: 180, derived: 'unitPrice', missedPrevious: true, note: '=x' }]);
+});
+
+it.each([
+  [`${HEAD}2025-01-01,1000,40,320\n2025-01-09,1O5O,40,320`, 'Row 3 of fillups: invalid odometer'],
+  ['date,odometer,litres,total,note\n2025-01-01,1000,40,320,"a\nb"\n\n2025-02-30,1500,40,320,', 'Row 4 of fillups: invalid date'],
+  [`${HEAD}2025-01-01,1000,40,`, 'Row 2 of fillups: invalid total'],
+  [`${HEAD}2025-01-01,1000,600,320`, 'Row 2 of fillups: invalid litres. Must be between'],
+  [`${HEAD}2025-01-01,1000,40,-320`, 'Row 2 of fillups: invalid total'],
+  [`${HEAD}2025-01-01,1000,40,5,320`, 'Row 2 of fillups: it has more cells'],
+  [`${HEAD}2025-01-01,1000 km,40,320\n2025-01-02,1500 mi,40,320`, 'Row 3 of fillups: invalid odometer'],
+  [`${HEAD}2025-01-01,1000,40.5,320\n2025-01-02,1500,"40,5",320`, 'Row 3 of fillups: 40,5 has another decimal mark than 40.5 in row 2'],
+  [`${HEAD}2025-01-01,10.000,40.5,320\n2025-01-02,10.500,40,320`, 'another decimal mark'],
+  [`${HEAD}13/01/2025,1000,40,320\n01/14/2025,1500,40,320`, 'Row 3 of fillups: 01/14/2025 has day and month in another order'],
+  [`${HEAD}2025-01-01,1500,40,320\n2025-01-02,1000,40,320`, 'Row 3 of fillups: odometer out of order'],
+  [`${HEAD}2025-01-01,1500,40,320\n2025-01-01,1500,10,80`, 'odometer out of order'],
+  [`${HEAD}2025-01-01,"1000,40,320\n2025-01-02,1500,40,320`, 'Row 2 of log.csv: a quotation mark'],
+  ['date,odometer,litres,total,full\n2025-01-01,1000,40,320,maybe', 'Row 2 of fillups: invalid full-tank mark'],
+  ['date,odometer,litres,total,total\n2025-01-01,1000,40,320,1', 'two columns are named'],
+  ['date,trip,litres,total\n2025-01-01,500,40,320', 'needs columns for: an odometer.'],
+  [Uint8Array.of(0xC8, 0xD5, 0xC6, 0xDA), 'save it as “CSV UTF-8”'],
+])('refuses with the cause and the row (case %#)', async (content, message) => {
+  await expect(rowsOf(content)).rejects.toThrow(message);
+});
+
+it('asks what a file cannot settle, and follows the answers', async () => {
+  const text = 'date;odometer;litres;price\n03/04/2025;1000;40;1.789';
+  const { plan, questions } = await planOf(text);
+  expect([plan, questions.map(question => question.answer)]).toEqual([undefined, ['unitPrice', null, null]]);
+  const [row] = await rowsOf(text, { answers: Object.fromEntries(questions.map(({ id, options }) => [id, options[1].value])) });
+  expect([dayOf(row.date), row.totalCost]).toEqual(['2025-03-04', 1789]);
+});
+
+it('moves an untimed row within its day, and skips one that is there already', async () => {
+  const stored = [aFillUp(1200, 40, { date: toMoment(localDate('2025-03-09', '15:00')) })];
+  const rows = await rowsOf(`${HEAD}2025-03-09,1500,40,320\n2025-03-09,1200,40,320\n2025-03-09,1000,40,320`, { stored });
+  expect(rows.map(row => row.date)).toEqual([toMoment(localDate('2025-03-09')), stored[0].date]);
+});
+
+it('reads our own export, asks whose rows to take, and lists the other files', async () => {
+  const mine = aFillUp(123.456, 200 / 7.85, { unitPrice: 7.85, totalCost: 200, derived: 'litres', note: '+油', date: '2025-03-01T07:30:00+08:00' });
+  const zip = zipSync({
+    'cars.csv': tableToCsv('cars', [aCar({ name: 'Golf' }), aCar({ id: 'van', name: 'Van' })]),
+    'fillups.csv': tableToCsv('fillUps', [mine, aFillUp(5, 40, { carId: 'van' })]),
+    'maintenance.csv': tableToCsv('maintenance', [aService({ odometerKm: 1 })]),
+  });
+  const { files, questions } = await planOf(zip);
+  expect([files.ignoredFiles, questions[0].options.map(option => option.label)]).toEqual([['cars.csv', 'maintenance.csv'], ['Golf', 'Van']]);
+  const { id: _id, carId: _carId, createdAt: _createdAt, ...fields } = mine;
+  expect(await rowsOf(zip, { answers: { car: 'car' }, units: { distanceUnit: 'mi', volumeUnit: 'gal' } })).toMatchObject([fields]);
+});
