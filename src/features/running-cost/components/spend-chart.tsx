@@ -3,7 +3,7 @@ import type { SpendBars } from '../chart-series';
 import type { SpendKind } from '../running-cost';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { useColor } from '@/components/ui/colors';
 import { Detail } from '@/components/ui/text';
 import { sumMoney } from '@/lib/money';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Trend } from '../chart-series';
 import { useTranslation } from 'react-i18next';
-import { LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { useColor } from '@/components/ui/colors';
 import { Detail } from '@/components/ui/text';
 import { useFormat } from '@/lib/preferences/store';
