@@ -4,6 +4,7 @@ import { ORIGIN } from './scripts/web-server';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'slow/**',
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -1,0 +1,90 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { backupOf, sampleHistory } from '../../scripts/sample-history';
+import { chromiumOptions } from '../../scripts/chromium';
+import { driver, expect, test } from '../support/app';
+
+const TRIES = 25;
+
+async function backupWith(records, photos) {
+  const repository = await sampleHistory(records);
+  const [{ id, createdAt }] = await repository.list('maintenance');
+  for (let index = 0; index < photos; index++)
+    await repository.insert('attachments', { id: `photo-${index}`, maintenanceId: id, filePath: `attachments/${index}.jpg`, mimeType: 'image/jpeg', createdAt });
+  return { name: 'backup.zip', bytes: await backupOf(repository, async () => new Uint8Array(200_000)) };
+}
+
+function countsIn({ bytes }) {
+  return JSON.parse(strFromU8(unzipSync(bytes)['manifest.json'])).counts;
+}
+
+/** Each sets the last tap up, and returns it with the counts that it leads to and about how long it takes. */
+const ACTIONS = {
+  async fillUp({ page, app, before, attempt }) {
+    await page.goto('/cars/sample/fill-ups/new');
+    const reading = Number((await app.text(/^Before/).textContent()).match(/[\d,]+/)[0].replace(/,/g, ''));
+    await app.fill({ Odometer: reading + 500 + attempt, Litres: 40, Total: 300 });
+    return { button: 'Save', ms: 40, after: { ...before, fillups: before.fillups + 1 } };
+  },
+  async serviceWithPhotos({ page, app, before }) {
+    await page.goto('/cars/sample/maintenance/new');
+    await app.tap('Tyres', 'radio');
+    await app.fill({ Cost: 100 });
+    // Save waits for the photos, so the kill may land in their writing too.
+    await app.choose('Choose photo', [await app.photo(900, 700), await app.photo(700, 900)]);
+    await expect(page.getByRole('progressbar').or(app.button('Photo 1')).first()).toBeVisible();
+    return { button: 'Save', ms: 200, after: { ...before, maintenance: before.maintenance + 1, attachments: before.attachments + 2 } };
+  },
+  async replaceAll({ page, app, backups, attempt }) {
+    const backup = backups[attempt % 2];
+    await page.goto('/transfer/import');
+    await app.choose('Choose file', [backup]);
+    await app.tap('Replace all');
+    await expect(app.button('Remove and restore')).toBeVisible();
+    return { button: 'Remove and restore', ms: 700, after: countsIn(backup) };
+  },
+};
+
+for (const seed of [1, 2, 3, 4]) {
+  test(`a page killed mid-write leaves the state before or after: seed ${seed}`, async ({ playwright, baseURL }, { outputDir }) => {
+    const context = await playwright.chromium.launchPersistentContext(outputDir, { ...chromiumOptions(), baseURL });
+    let state = seed * 7919;
+    const random = () => (state = state * 48_271 % 2_147_483_647) / 2_147_483_647;
+    const backups = [await backupWith(3000, 5), await backupWith(2000, 3)];
+    const outcomes = { before: 0, after: 0 };
+    let page = await context.newPage();
+    await driver(page).restoreSample(1000);
+
+    /** Makes a backup and has the importer check it: every row must read, every reference hold and every photo be there. */
+    async function stored() {
+      const app = driver(page);
+      await page.goto('/transfer/backup');
+      const backup = await app.download('Create backup');
+      await expect(app.button('Create backup')).toBeEnabled();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+      await page.goto('/transfer/import');
+      await app.choose('Choose file', [backup]);
+      await app.see(/^Backup of/);
+      return countsIn(backup);
+    }
+
+    let before = await stored();
+    for (let attempt = 0; attempt < TRIES; attempt++) {
+      const app = driver(page);
+      const { button, ms, after } = await Object.values(ACTIONS)[attempt % 3]({ page, app, before, backups, attempt });
+      const devtools = await context.newCDPSession(page);
+      await app.button(button).evaluate(node => node.click());
+      await new Promise(resolve => setTimeout(resolve, random() * ms));
+      devtools.send('Page.crash').catch(() => {});
+      await page.waitForEvent('crash');
+      await page.close();
+      page = await context.newPage();
+      const found = await stored();
+      expect([before, after]).toContainEqual(found);
+      outcomes[JSON.stringify(found) === JSON.stringify(before) ? 'before' : 'after']++;
+      before = found;
+    }
+    test.info().annotations.push({ type: 'outcomes', description: JSON.stringify(outcomes) });
+    expect(Math.min(outcomes.before, outcomes.after), 'kills on each side of the commit').toBeGreaterThan(0);
+    await context.close();
+  });
+}
