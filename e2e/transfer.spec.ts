@@ -1,4 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { chromiumOptions } from '../scripts/chromium';
+import { backupOf, sampleHistory } from '../scripts/sample-history';
 import { driver, expect, test } from './support/app';
 
 /** A backup's files, with each photo's path replaced by its bytes. */
@@ -117,4 +119,27 @@ test('a second tab says why it cannot open the records', async ({ page, context 
   const second = await context.newPage();
   await second.goto('/');
   await driver(second).see(/open in another tab/);
+});
+
+test('a full disk says so and loses nothing', async ({ playwright, baseURL }, { outputDir }) => {
+  // The quota applies only to a profile on disk.
+  const context = await playwright.chromium.launchPersistentContext(outputDir, { ...chromiumOptions(), baseURL });
+  const page = await context.newPage();
+  const app = driver(page);
+  await app.base();
+  const devtools = await context.newCDPSession(page);
+  const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: baseURL });
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: usage + 100_000 });
+  await page.goto('/transfer/import');
+  await app.choose('Choose file', [{ name: 'large.zip', bytes: await backupOf(await sampleHistory(20_000)) }]);
+  await app.tap('Replace all');
+  await app.tap('Remove and restore');
+  await expect(page.getByRole('alert')).toContainText('The storage is full', { timeout: 60_000 });
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await app.tap('Back');
+  await app.tap(/^Test/);
+  await app.fillUp({ Odometer: 11000, Litres: 45, Total: 360 });
+  await page.reload();
+  await app.seeFigure('¥0.68/km');
+  await context.close();
 });

@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { backupOf, sampleHistory } from '../../scripts/sample-history';
 import { chromiumOptions } from '../../scripts/chromium';
+import { backupOf, sampleHistory } from '../../scripts/sample-history';
 import { driver, expect, test } from '../support/app';
 
 const TRIES = 25;

@@ -28,7 +28,11 @@ export function useCars(): UseQueryResult<Car[]> {
   return useQuery({ queryKey: queryKeys.cars, queryFn: async () => (await getRepository()).list('cars') });
 }
 
+export function logbookQuery(carId: string): { queryKey: string[]; queryFn: () => Promise<Logbook | null> } {
+  return { queryKey: queryKeys.car(carId, 'logbook'), queryFn: async () => (await getRepository()).logbook(carId) };
+}
+
 /** The data is null if there is no such car. */
 export function useLogbook(carId: string): UseQueryResult<Logbook | null> {
-  return useQuery({ queryKey: queryKeys.car(carId, 'logbook'), queryFn: async () => (await getRepository()).logbook(carId) });
+  return useQuery(logbookQuery(carId));
 }

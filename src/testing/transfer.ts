@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { omit } from 'es-toolkit/object';
 import { restoreBackup } from '@/features/transfer/backup/restore-backup';
 import { readTables } from '@/features/transfer/backup/tables';
 import { openFiles } from '@/features/transfer/open-files';
@@ -15,7 +16,7 @@ export async function contentsOf(repository) {
     ...tables,
     cars: await Promise.all(tables.cars.map(async car => ({ ...car, photoPath: await photo(car.photoPath) }))),
     attachments: await Promise.all(tables.attachments.map(async attachment => ({ ...attachment, filePath: await photo(attachment.filePath) }))),
-    reminders: tables.reminders.map(reminder => Object.entries(reminder).filter(([column]) => !ALERT_COLUMNS.includes(column))),
+    reminders: tables.reminders.map(reminder => omit(reminder, ALERT_COLUMNS)),
   };
 }
 

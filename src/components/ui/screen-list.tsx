@@ -11,5 +11,5 @@ type ScreenListProps<T> = FlashListProps<T> & {
 /** A screen's content as a virtualised list. It stays at the top when an item is added there. */
 export function ScreenList<T extends { kind: string }>({ footroom = 24, ...props }: ScreenListProps<T>): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <FlashList getItemType={item => item.kind} contentContainerStyle={{ paddingBottom: bottom + footroom }} maintainVisibleContentPosition={{ disabled: true }} {...props} />;
+  return <FlashList drawDistance={250} getItemType={item => item.kind} contentContainerStyle={{ paddingBottom: bottom + footroom }} maintainVisibleContentPosition={{ disabled: true }} {...props} />;
 }

@@ -20,11 +20,11 @@ type ScreenProps = {
 };
 
 export function Screen({ title, subtitle, root = false, actions, children }: ScreenProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { top } = useSafeAreaInsets();
   useEffect(reportScreenShown, []);
   return (
-    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+    <View role="main" {...{ lang: i18n.language, accessibilityLanguage: i18n.language }} className="flex-1 bg-page" style={{ paddingTop: top }}>
       <View className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
         {!root && <IconButton label={t('common.back')} glyph={ChevronLeft} onPress={goBack} />}
         <View className="flex-1">

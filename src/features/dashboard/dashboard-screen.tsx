@@ -16,9 +16,11 @@ import { SPEND_KINDS } from '@/features/running-cost/running-cost';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
 import { ADD_MENU_HEIGHT, AddMenu } from './components/add-menu';
+import { CostCard } from './components/cost-card';
 import { Overview } from './components/overview';
 import { TimelineRow } from './components/timeline-row';
 import { timelineOf } from './timeline';
+import { useAfterPaint } from './use-after-paint';
 
 const FIRST_PAGE = 30;
 const FILTERS = ['total', ...SPEND_KINDS] as const;
@@ -30,7 +32,9 @@ const renderItem = ({ item }: { item: TimelineItem }): React.JSX.Element => <Tim
 export function DashboardScreen({ logbook }: LogbookProps): ReactNode {
   const { t } = useTranslation();
   const [{ filter, limit }, setView] = useState<{ filter: TimelineFilter; limit: number }>({ filter: 'total', limit: FIRST_PAGE });
-  const { items, more } = useMemo(() => timelineOf(logbook, filter, limit), [logbook, filter, limit]);
+  // The figures are drawn first, and the rows in the frame after.
+  const listed = useAfterPaint(logbook);
+  const { items, more } = useMemo(() => (listed ? timelineOf(listed, filter, limit) : { items: [], more: false }), [listed, filter, limit]);
   const { car } = logbook;
 
   const header = (
@@ -52,16 +56,22 @@ export function DashboardScreen({ logbook }: LogbookProps): ReactNode {
 
   return (
     <Screen title={car.name} actions={<IconButton label={t('cars.edit')} glyph={Pencil} onPress={() => goTo(routes.editCar(car.id))} />}>
-      <ScreenList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        footroom={ADD_MENU_HEIGHT}
-        onEndReachedThreshold={1}
-        onEndReached={() => more && setView({ filter, limit: limit * 2 })}
-      />
-      <AddMenu carId={car.id} />
+      {listed === null
+        ? <View className="px-4 pt-1"><CostCard logbook={logbook} /></View>
+        : (
+            <>
+              <ScreenList
+                data={items}
+                keyExtractor={keyOf}
+                renderItem={renderItem}
+                ListHeaderComponent={header}
+                footroom={ADD_MENU_HEIGHT}
+                onEndReachedThreshold={1}
+                onEndReached={() => more && setView({ filter, limit: limit * 2 })}
+              />
+              <AddMenu carId={car.id} />
+            </>
+          )}
     </Screen>
   );
 }

@@ -18,16 +18,23 @@ type ReminderAlert = Alert & { reminderId: string };
 export type AlertPlan = {
   scheduled: (ReminderAlert & { at: number })[];
   immediate: ReminderAlert[];
+  /** The ids of the reminders that may alert at all. */
+  active: Set<string>;
   /** The reminders whose bookkeeping must change. */
   updates: Map<string, Bookkeeping>;
 };
+
+export function readAlertId(id: string): { reminderId: string; at: number } {
+  const [, reminderId = '', at] = id.split(':');
+  return { reminderId, at: Number(at) };
+}
 
 /**
  * When the date alert is still to fire. Its id ends in the instant it was scheduled for, so that
  * after a change of time zone it neither fires a second time nor is skipped.
  */
 function dateAlertInstant({ alertDate, notificationId }: Reminder, now: number): number | null {
-  const scheduledFor = notificationId === null ? null : Number(notificationId.split(':').at(-1));
+  const scheduledFor = notificationId === null ? null : readAlertId(notificationId).at;
   if (alertDate === null || (scheduledFor !== null && scheduledFor <= now))
     return null;
   const local = alertTimeOn(alertDate).getTime();
@@ -59,7 +66,7 @@ export function planAlerts(logbooks: readonly Logbook[], now: number, permitted:
         timed.push({ ...alert('snooze', snoozeAt), at: snoozeAt });
       if (active && reached && !reminder.distanceAlerted)
         immediate.push(alert('distance', now));
-      return { reminder, dateAt, snoozeAt, distanceAlerted: reached && (active || reminder.distanceAlerted) };
+      return { reminder, active, dateAt, snoozeAt, distanceAlerted: reached && (active || reminder.distanceAlerted) };
     });
   });
 
@@ -75,5 +82,5 @@ export function planAlerts(logbooks: readonly Logbook[], now: number, permitted:
     if (Object.entries(next).some(([column, value]) => reminder[column as keyof Bookkeeping] !== value))
       updates.set(reminder.id, next);
   }
-  return { scheduled, immediate, updates };
+  return { scheduled, immediate, active: new Set(states.filter(state => state.active).map(state => state.reminder.id)), updates };
 }

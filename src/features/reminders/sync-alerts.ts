@@ -3,7 +3,7 @@ import type { Repository } from '@/lib/database/repository';
 import type { Transaction } from '@/lib/database/store';
 import { alertPermission, cancelAlert, pendingAlerts, scheduleAlert } from '@/lib/device/notifications';
 import { createFormat } from '@/lib/format';
-import { planAlerts } from './alert-plan';
+import { planAlerts, readAlertId } from './alert-plan';
 
 /** Labels this routine's own writes, which must not set it off again. */
 const SOURCE = 'alerts';
@@ -21,10 +21,10 @@ async function planAndRecord(tx: Transaction, permitted: boolean): Promise<Alert
 async function sync(repository: Repository): Promise<void> {
   const permitted = await alertPermission() === 'granted';
   const pending = await pendingAlerts();
-  const { scheduled, immediate } = await repository.transaction(tx => planAndRecord(tx, permitted), SOURCE);
+  const { scheduled, immediate, active } = await repository.transaction(tx => planAndRecord(tx, permitted), SOURCE);
   const isPending = (alert: AlertPlan['scheduled'][number]): boolean => pending.some(({ id, title, body }) => id === alert.id && title === alert.title && body === alert.body);
   // An alert whose time has come but which the system has yet to deliver is left to arrive.
-  const isLate = (id: string): boolean => Number(id.split(':').at(-1)) <= Date.now();
+  const isLate = (id: string): boolean => readAlertId(id).at <= Date.now() && active.has(readAlertId(id).reminderId);
 
   await Promise.allSettled(pending.filter(({ id }) => !isLate(id) && !scheduled.some(alert => alert.id === id)).map(({ id }) => cancelAlert(id)));
   await Promise.allSettled([

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { FailureScreen } from '@/components/notice-screens';
+import { Palette } from '@/components/ui/colors';
 import { QuestionHost } from '@/components/ui/question-host';
 import { ToastHost } from '@/components/ui/toast';
 import { loadFonts } from '@/lib/device/fonts';
@@ -33,10 +34,12 @@ export function RootLayout(): ReactNode {
             <StatusBar style="auto" />
             <View className="flex-1 items-center bg-page">
               <View className="w-full max-w-xl flex-1">
-                <QuestionHost>
-                  <ErrorBoundary FallbackComponent={CrashScreen}><AppStack /></ErrorBoundary>
-                </QuestionHost>
-                <ToastHost />
+                <Palette>
+                  <QuestionHost>
+                    <ErrorBoundary FallbackComponent={CrashScreen}><AppStack /></ErrorBoundary>
+                  </QuestionHost>
+                  <ToastHost />
+                </Palette>
               </View>
             </View>
           </QueryClientProvider>

@@ -3,8 +3,8 @@ import { closeRepository, getRepository } from '@/lib/database/connection';
 import { deviceLanguage } from '@/lib/device/language';
 import { UserError } from '@/lib/errors';
 import { i18n, t } from '@/lib/i18n';
-import { loadPreferences } from '@/lib/preferences/store';
-import { refreshQueries } from '@/lib/queries';
+import { loadPreferences, usePreferences } from '@/lib/preferences/store';
+import { logbookQuery, queryClient, refreshQueries } from '@/lib/queries';
 
 /** Everything that the first screen needs, and nothing else. */
 export async function startUp(): Promise<Repository> {
@@ -13,6 +13,10 @@ export async function startUp(): Promise<Repository> {
   try {
     const repository = await getRepository();
     await loadPreferences(repository);
+    // Read while the navigator mounts.
+    const { launchCarId } = usePreferences.getState().settings;
+    if (launchCarId !== null)
+      void queryClient.prefetchQuery(logbookQuery(launchCarId));
     repository.subscribe((change) => {
       refreshQueries(change);
       // Deleting a car can reset the launch car.

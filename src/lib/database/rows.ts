@@ -1,10 +1,11 @@
 import type { Row, Table } from '../records/tables';
 import type { Connection, SqlValue } from './sql';
+import { partition } from 'es-toolkit/array';
 import { columnsOf } from '../records/tables';
 
 /**
- * Rows go in many to a statement, as bound values. Passing them as JSON is no
- * option: SQLite's own decimal parser can change the last bit of a real.
+ * Rows go in many to a statement, as bound values. Numbers never travel as JSON,
+ * in either direction: SQLite's decimal conversion can change a real's last bits.
  */
 const VALUES_PER_STATEMENT = 2400;
 
@@ -15,12 +16,17 @@ function toSql(value: unknown): SqlValue {
 /** Rows whose columns equal those in `where`, in the order they were inserted. */
 export async function selectRows<T extends Table>(connection: Connection, table: T, where: Partial<Row<T>> = {}): Promise<Row<T>[]> {
   const conditions = Object.keys(where).map(name => `${name} IS ?`).join(' AND ') || 'TRUE';
-  const rows = await connection.getAllAsync<Record<string, unknown>>(`SELECT * FROM ${table} WHERE ${conditions} ORDER BY rowid`, Object.values(where).map(toSql));
-  for (const { name } of columnsOf(table).filter(column => column.kind === 'boolean')) {
-    for (const row of rows)
-      row[name] = row[name] === 1;
-  }
-  return rows as Row<T>[];
+  // Crossing from SQLite to JavaScript is paid by the cell, so all but the numbers cross as one.
+  const [numbers, packed] = partition(columnsOf(table), column => column.kind === 'number');
+  const cells = [...numbers.map(({ name }) => name), `json_array(${packed.map(({ name }) => name).join(',')}) AS packed`];
+  const found = await connection.getAllAsync<Record<string, unknown>>(`SELECT ${cells.join(',')} FROM ${table} WHERE ${conditions} ORDER BY rowid`, Object.values(where).map(toSql));
+  return found.map((source) => {
+    const values = JSON.parse(source.packed as string) as unknown[];
+    const row: Record<string, unknown> = {};
+    packed.forEach(({ name, kind }, index) => row[name] = kind === 'boolean' ? values[index] === 1 : values[index]);
+    numbers.forEach(({ name }) => row[name] = source[name]);
+    return row as Row<T>;
+  });
 }
 
 export async function insertRows<T extends Table>(connection: Connection, table: T, rows: readonly Row<T>[]): Promise<void> {

@@ -17,10 +17,11 @@ async function prepareChannel(): Promise<void> {
 
 /** `undetermined` for as long as the system would still show its question. */
 export async function alertPermission(): Promise<Permission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted)
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // On Android `granted` can stay true while the app's notifications are switched off. `status` cannot.
+  if (status === 'granted')
     return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 export async function requestAlertPermission(): Promise<void> {

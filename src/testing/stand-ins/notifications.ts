@@ -1,7 +1,7 @@
 // Records what is scheduled and cancelled. What has come due by the clock moves to `shown`.
 jest.mock('expo-notifications', () => {
   const state = () => require('../phone').deliverNotifications();
-  const permission = () => ({ granted: state().permission === 'granted', canAskAgain: state().permission !== 'denied' });
+  const permission = () => ({ status: state().permission, granted: state().permission === 'granted', canAskAgain: state().permission !== 'denied' });
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },

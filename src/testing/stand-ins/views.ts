@@ -2,7 +2,7 @@ require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('uniwind', () => ({ useCSSVariable: () => '#000000' }));
+jest.mock('uniwind', () => ({ useCSSVariable: names => names.map(() => '#000000') }));
 jest.mock('expo-haptics', () => ({ notificationAsync: jest.fn(async () => {}), NotificationFeedbackType: { Success: 'success' } }));
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 

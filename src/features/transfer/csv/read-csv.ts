@@ -27,9 +27,19 @@ export function isBlank(cells: readonly string[]): boolean {
   return cells.every(cell => cell.trim() === '');
 }
 
+/** A spreadsheet may pad a file with a million rows of bare separators. */
+function withoutBlankEnd(text: string, delimiter: string): string {
+  const padding = `${delimiter}\r\n `;
+  let end = text.length;
+  while (end > 0 && padding.includes(text[end - 1]!))
+    end--;
+  const lineEnd = text.slice(end).search(/[\r\n]/);
+  return lineEnd < 0 ? text : text.slice(0, end + lineEnd);
+}
+
 /** Every row of a file whose header has the index `headerAt`, within the limit. */
 export function readAllRows(text: string, delimiter: string, headerAt: number, file: string): Rows {
-  const read = readRows(text.trimEnd(), delimiter, headerAt + LIMITS.rows + 2);
+  const read = readRows(withoutBlankEnd(text, delimiter), delimiter, headerAt + LIMITS.rows + 2);
   checkLimit('rows', read.rows.length - headerAt - 1, file);
   return read;
 }

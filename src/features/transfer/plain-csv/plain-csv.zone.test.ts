@@ -46,6 +46,10 @@ it.each([
   expect([row.odometerKm, row.litres, row.totalCost]).toEqual(expected);
 });
 
+it('does not count padding at the end against the row limit', async () => {
+  expect(await rowsOf(`${HEAD}2025-01-01,1000,40,320\n${',,,\n'.repeat(200_001)}`)).toHaveLength(1);
+});
+
 it('lets litres and total win, and reads the missed flag', async () => {
   expect(await rowsOf('date,odometer,litres,unit price,total,missed_fuelup,note\n2025-01-01,1000,25,8,180,1,\'=x')).toMatchObject([{ unitPrice: 7.2, totalCost: 180, derived: 'unitPrice', missedPrevious: true, note: '=x' }]);
 });

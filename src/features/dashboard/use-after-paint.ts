@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router';
+import { startTransition, useEffect, useState } from 'react';
+
+/** `value`, but only once the screen is in front and has drawn a frame with it. Null until the first time. */
+export function useAfterPaint<T>(value: T): T | null {
+  const focused = useIsFocused();
+  const [painted, setPainted] = useState<T | null>(null);
+  useEffect(() => {
+    if (!focused)
+      return;
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => timer = setTimeout(() => startTransition(() => setPainted(value))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [value, focused]);
+  return painted;
+}
