@@ -91,7 +91,10 @@ test('old receipts go in one after another, between their neighbours', async ({ 
   await expect(app.field('Date')).toHaveValue('2024-03-01');
   await app.see('Before: 9,000 km, 1 Mar 2024');
   await app.see(/^After: 10,000 km/);
-  await app.save({ Date: '2024-03-09', Odometer: 9500, Litres: 40, Total: 300 });
+  await app.fill({ Date: '2024-03-09', Odometer: 9500, Litres: 40, Total: 300 });
+  await app.tap('Save and add another');
+  await expect(app.field('Odometer')).toHaveValue('');
+  await app.tap('Back');
   await app.seeFigure('¥0.63/km');
 });
 

@@ -22,7 +22,7 @@ export type SampleOptions = { name?: string; price?: number; settings?: Partial<
 export async function sampleHistory(count: number, { name = 'Golf', price = 7.6, settings = {} }: SampleOptions = {}): Promise<Repository> {
   let seed = count;
   const between = (low: number, high: number): number => low + (high - low) * (seed = seed * 48_271 % 2_147_483_647) / 2_147_483_647;
-  const step = Math.min(7, 20 * 365 / count) * DAY_MS;
+  const step = Math.min(8, 20 * 365 / count) * DAY_MS;
   const rows = { fillUps: [] as Row<'fillUps'>[], maintenance: [] as Row<'maintenance'>[], extras: [] as Row<'extras'>[] };
   let odometerKm = 20_000;
 

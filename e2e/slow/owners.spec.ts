@@ -1,6 +1,6 @@
 import { driver, expect, test } from '../support/app';
 
-// Three owners enter three years each through the screens. The expected figures are worked out here, by hand.
+// Three owners enter three years each through the screens. The expected figures are worked out in the comments, apart from the app's code.
 
 const dayAt = days => new Date(Date.UTC(2023, 0, 2 + days)).toISOString().slice(0, 10);
 const upTo = count => Array.from({ length: count }, (_, index) => index);

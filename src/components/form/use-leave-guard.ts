@@ -1,15 +1,17 @@
 import type { RecordForm } from './use-record-form';
-import { useStore } from '@tanstack/react-form';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { confirm } from '../ui/ask';
+import { useFormValue } from './use-record-form';
 
 /** Asks before Back, a swipe or a link throws away what was typed. */
 export function useLeaveGuard<V>(form: RecordForm<V>): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const changed = useStore(form.api.store, state => JSON.stringify(state.values) !== JSON.stringify(form.api.options.defaultValues));
+  const untouched = useStore(form.status, status => status.untouched);
+  const changed = useFormValue(form, values => JSON.stringify(values) !== JSON.stringify(untouched));
 
   usePreventRemove(changed, ({ data }) => {
     if (form.status.getState().phase === 'finished') {

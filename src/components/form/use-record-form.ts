@@ -29,11 +29,11 @@ export type RecordForm<V> = {
   restart: (values: V) => void;
 };
 
-type Status = { phase: 'editing' | 'working' | 'finished'; failure: string | null; focused: string | null };
+type Status = { phase: 'editing' | 'working' | 'finished'; failure: string | null; focused: string | null; untouched: unknown };
 
-function createRecordForm<V>(api: AnyFormApi, setDefaults: (values: V) => void): RecordForm<V> {
+function createRecordForm<V>(api: AnyFormApi): RecordForm<V> {
   const fields = new Map<string, TextInput | null>();
-  const status = createStore<Status>(() => ({ phase: 'editing', failure: null, focused: null }));
+  const status = createStore<Status>(() => ({ phase: 'editing', failure: null, focused: null, untouched: api.state.values }));
   let failed = false;
   let pending: Promise<unknown> | undefined;
 
@@ -94,18 +94,18 @@ function createRecordForm<V>(api: AnyFormApi, setDefaults: (values: V) => void):
       return work;
     },
     restart(values) {
-      setDefaults(values);
-      api.reset(values);
-      status.setState({ phase: 'editing' });
+      // The next render would put changed defaults back, and the old values with them.
+      api.reset(values, { keepDefaultValues: true });
+      status.setState({ phase: 'editing', untouched: values });
     },
   };
 }
 
 /** Name each value after its record's column, and an InputError finds its field by itself. */
 export function useRecordForm<V extends object>(initial: () => V): RecordForm<V> {
-  const [defaultValues, setDefaults] = useState(initial);
+  const [defaultValues] = useState(initial);
   const api = useForm({ defaultValues });
-  const [form] = useState(() => createRecordForm<V>(api, setDefaults));
+  const [form] = useState(() => createRecordForm<V>(api));
   return form;
 }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** `value`, but only once the screen is in front and has drawn a frame with it. Null until the first time. */
 export function useAfterPaint<T>(value: T): T | null {
@@ -8,8 +8,9 @@ export function useAfterPaint<T>(value: T): T | null {
   useEffect(() => {
     if (!focused)
       return;
+    // Not a transition: FlashList changes its own state while it renders, so an abandoned render corrupts it.
     let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => timer = setTimeout(() => startTransition(() => setPainted(value))));
+    const frame = requestAnimationFrame(() => timer = setTimeout(() => setPainted(value)));
     return () => {
       cancelAnimationFrame(frame);
       clearTimeout(timer);

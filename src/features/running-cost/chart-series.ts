@@ -9,7 +9,8 @@ import { recordedDays } from './statistics';
 
 export type ChartRange = 'year' | 'all';
 
-const MAX_POINTS = 36;
+/** Enough for a year of weekly tanks, one point each. */
+const MAX_POINTS = 60;
 const MAX_MONTH_BARS = 24;
 
 /** `each` is how many records a point stands for, at most. */

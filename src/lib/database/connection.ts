@@ -4,7 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { deviceLanguage } from '../device/language';
 import { openRepository } from './repository';
 
-export const DATABASE_NAME = 'tankful.db';
+const DATABASE_NAME = 'tankful.db';
 
 let opened: { database: Promise<SQLiteDatabase>; repository: Promise<Repository> } | undefined;
 

@@ -10,5 +10,3 @@ export const attachmentSchema = z.object({
   mimeType: text,
   createdAt: moment,
 });
-
-export type Attachment = z.output<typeof attachmentSchema>;

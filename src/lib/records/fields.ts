@@ -2,7 +2,7 @@ import type { TextKey } from '../i18n';
 import * as z from 'zod/mini';
 import { toCents } from '../money';
 
-export const MAX_TEXT_LENGTH = 2000;
+const MAX_TEXT_LENGTH = 2000;
 const MAX_KM = 20_000_000;
 const MAX_MONEY = 99_999_999_999;
 

@@ -7,7 +7,7 @@ import { readsBothWays } from '@/lib/numbers';
 import { rowError } from '../row-errors';
 import { unitsBeside } from './columns';
 
-export const NUMBER_ROLES = ['odometerKm', 'litres', 'unitPrice', 'totalCost', 'price'] as const;
+const NUMBER_ROLES = ['odometerKm', 'litres', 'unitPrice', 'totalCost', 'price'] as const;
 export type DecimalMark = '.' | ',';
 
 const FORMS = {
