@@ -12,6 +12,7 @@ import { EmptyCard } from '@/components/ui/empty-card';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screen-list';
 import { Section } from '@/components/ui/section';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { SPEND_KINDS } from '@/features/running-cost/running-cost';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
@@ -20,9 +21,9 @@ import { CostCard } from './components/cost-card';
 import { Overview } from './components/overview';
 import { TimelineRow } from './components/timeline-row';
 import { timelineOf } from './timeline';
-import { useAfterPaint } from './use-after-paint';
 
-const FIRST_PAGE = 30;
+/** A little more than fits under the overview. Scrolling soon asks for more. */
+const FIRST_PAGE = 8;
 const FILTERS = ['total', ...SPEND_KINDS] as const;
 const FORM_FOR = { total: routes.fillUp, fuel: routes.fillUp, maintenance: routes.maintenance, extras: routes.extra };
 
@@ -66,8 +67,8 @@ export function DashboardScreen({ logbook }: LogbookProps): ReactNode {
                 renderItem={renderItem}
                 ListHeaderComponent={header}
                 footroom={ADD_MENU_HEIGHT}
-                onEndReachedThreshold={1}
-                onEndReached={() => more && setView({ filter, limit: limit * 2 })}
+                onEndReachedThreshold={limit === FIRST_PAGE ? 0.2 : 1}
+                onEndReached={() => more && setView({ filter, limit: limit * 4 })}
               />
               <AddMenu carId={car.id} />
             </>

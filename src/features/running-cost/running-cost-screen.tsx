@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Detail, Text } from '@/components/ui/text';
+import { useAfterPaint } from '@/components/ui/use-after-paint';
 import { consumptionOf } from '@/features/fill-ups/consumption';
 import { NO_FIGURE } from '@/lib/format';
 import { useFormat } from '@/lib/preferences/store';
@@ -23,6 +24,8 @@ export function RunningCostScreen({ logbook }: LogbookProps): ReactNode {
   const format = useFormat();
   const { costPerKm, counted, tracked } = runningCostOf(logbook);
   const { costPerMonth, averagePrice, best, worst, missedFillUps } = statisticsOf(logbook);
+  // The charts lie below the fold, so the figures need not wait for them.
+  const charted = useAfterPaint(logbook);
   const costs = [
     ...SPEND_KINDS.map(kind => ({ label: t(`runningCost.kinds.${kind}`), value: format.costPerDistance(costPerKm === null || !tracked ? null : counted[kind] / tracked.distanceKm) })),
     { label: t('runningCost.perMonth'), value: costPerMonth === null ? NO_FIGURE : format.money(costPerMonth) },
@@ -51,7 +54,7 @@ export function RunningCostScreen({ logbook }: LogbookProps): ReactNode {
             {consumptionOf(logbook.fillUps).estimate !== null && <Detail>{t('runningCost.estimateHint')}</Detail>}
           </View>
         </Section>
-        <Charts logbook={logbook} />
+        {charted && <Charts logbook={charted} />}
       </ScreenBody>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureScreen } from '@/components/notice-screens';
 import { useColor } from '@/components/ui/colors';
+import { stacking } from '@/lib/device/stacking';
 import { useFirstScreenShown } from '@/lib/first-screen';
 import { BackgroundWork } from './background-work';
 import { LaunchCar } from './launch-car';
@@ -16,7 +17,7 @@ function Screens({ repository }: { repository: Repository }): ReactNode {
   const page = useColor('page');
   return (
     <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+      <Stack screenLayout={stacking.layout} screenOptions={{ ...stacking.options, headerShown: false, contentStyle: { backgroundColor: page } }} />
       <LaunchCar />
       {firstScreenShown && <BackgroundWork repository={repository} />}
     </>
