@@ -37,7 +37,8 @@ export function NumberField<V>({ label, measure, unit, hint, derived, className,
         placeholder={derived ?? props.placeholder}
         className={derived && 'border-dashed bg-card'}
         inputMode={measure.decimals[1] === 0 ? 'numeric' : 'decimal'}
-        selectTextOnFocus
+        // Only a value that the app filled in. The selection comes a moment after the focus, and would swallow a quick first digit.
+        selectTextOnFocus={value.kept !== undefined || derived !== undefined}
         onLeave={() => setCleared(false)}
         onChangeText={(text) => {
           setCleared(text === '');
