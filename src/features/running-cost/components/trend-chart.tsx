@@ -53,9 +53,7 @@ export function TrendChart({ title, emptyHint, trend: { points, each }, toShown,
         initialSpacing={EDGE}
         endSpacing={0}
         color={ink}
-        dataPointsColor={ink}
-        dataPointsRadius={3}
-        hideDataPoints={points.length > 18}
+        hideDataPoints
         thickness={2}
         disableScroll
         hideRules

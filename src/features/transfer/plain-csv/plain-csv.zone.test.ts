@@ -40,6 +40,7 @@ it.each([
   ['odometer,volume,price', { distanceUnit: 'mi', volumeUnit: 'gal' }, [1609.344, 15 * 3.785411784, 51.89]],
   ['odometerKm,litres,unitPrice', { distanceUnit: 'mi', volumeUnit: 'gal' }, [1000, 15, 51.89]],
   ['miles,Fuel (UK gal),Cost per gallon (UK)', {}, [1609.344, 15 * 4.54609, 51.89]],
+  ['odometer,litres,Total (cents)', {}, [1000, 15, 0.03]],
   ['odometer,litres,Price (p/l)', {}, [1000, 15, 0.52]],
 ])('takes the units of "%s"', async (header, units, expected) => {
   const [row] = await rowsOf(`date,${header}\n2025-01-01,1000,15,3.459`, { units });

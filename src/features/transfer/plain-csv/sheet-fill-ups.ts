@@ -6,6 +6,7 @@ import type { Amount, Amounts } from '@/features/fill-ups/amounts';
 import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';
 import type { UnitChoice } from '@/lib/units';
+import Big from 'big.js';
 import { amountsAgree, deriveAmount } from '@/features/fill-ups/amounts';
 import { t } from '@/lib/i18n';
 import { roundMoney } from '@/lib/money';
@@ -64,7 +65,7 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
   if (!mark || !order)
     return null;
 
-  const units = unitsOfSheet(sheet, roles.unitPrice, settings);
+  const units = unitsOfSheet(sheet, roles, settings);
   const { distance } = unitsOf({ ...settings, distanceUnit: units.distance });
   const litresPerUnit = LITRES_PER[units.volume];
   const priceScale = litresPerUnit / LITRES_PER[units.pricePer];
@@ -74,10 +75,11 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
     const split = splitNumber(cellOf(cells, role));
     const value = split ? readDigits(split.digits, mark!) : Number.NaN;
     const beside = split?.units;
-    const otherUnit = beside && ((beside.distance ?? units.distance) !== units.distance || (beside.volume ?? volume) !== volume || (beside.cents && !units.priceInCents));
+    const inCents = (column === 'unitPrice' || column === 'totalCost') && units.inCents[column];
+    const otherUnit = beside && ((beside.distance ?? units.distance) !== units.distance || (beside.volume ?? volume) !== volume || (beside.cents && !inCents));
     if (Number.isNaN(value) || otherUnit)
       throw badCell(column);
-    return value;
+    return value && inCents ? new Big(value).div(100).toNumber() : value;
   }
 
   const candidates = rows.map(({ number, cells, date }) => inRow(label, number, (): Candidate => {
@@ -88,7 +90,7 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
     const price = numberIn(cells, roles.unitPrice, 'unitPrice', units.pricePer);
     const amounts = settle({
       litres: numberIn(cells, 'litres', 'litres', units.volume),
-      unitPrice: price && (units.priceInCents ? Number(`${price}e-2`) : price) * priceScale,
+      unitPrice: price && price * priceScale,
       totalCost: numberIn(cells, roles.totalCost, 'totalCost'),
     });
     const fillUp = parseRow('fillUps', {

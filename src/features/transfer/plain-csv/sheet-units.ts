@@ -3,10 +3,10 @@ import type { Sheet } from './find-sheet';
 import type { UnitChoice } from '@/lib/units';
 import { splitNumber } from './number-cells';
 
-export type SheetUnits = { distance: DistanceUnit; volume: VolumeUnit; pricePer: VolumeUnit; priceInCents: boolean };
+export type SheetUnits = { distance: DistanceUnit; volume: VolumeUnit; pricePer: VolumeUnit; inCents: Record<'unitPrice' | 'totalCost', boolean> };
 
 /** A unit named in a column's header or first cell wins. Gallons imply miles unless km is named. Settings decide the rest. */
-export function unitsOfSheet({ header, columns, rows }: Sheet, priceRole: Role, settings: UnitChoice): SheetUnits {
+export function unitsOfSheet({ header, columns, rows }: Sheet, { unitPrice: priceRole, totalCost: totalRole }: Record<'unitPrice' | 'totalCost', Role>, settings: UnitChoice): SheetUnits {
   function named<K extends keyof NamedUnits>(role: Role, kind: K): NamedUnits[K] | undefined {
     const column = columns[role];
     return column && (column[kind] || splitNumber(rows[0]?.cells[column.index] ?? '')?.units?.[kind]);
@@ -21,6 +21,6 @@ export function unitsOfSheet({ header, columns, rows }: Sheet, priceRole: Role, 
     distance: named('odometerKm', 'distance') ?? implied,
     volume: volume ?? settings.volumeUnit,
     pricePer: pricePer ?? volume ?? settings.volumeUnit,
-    priceInCents: named(priceRole, 'cents') === true,
+    inCents: { unitPrice: named(priceRole, 'cents') === true, totalCost: named(totalRole, 'cents') === true },
   };
 }
