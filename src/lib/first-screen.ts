@@ -1,3 +1,4 @@
+import { SplashScreen } from 'expo-router';
 import { create } from 'zustand';
 
 /** Lets the first screen paint, and take a first tap, before anything else competes for the thread. */
@@ -6,8 +7,10 @@ const SETTLE_MS = 300;
 /** True once a screen has shown its data. Work that no screen needs waits for it. */
 export const useFirstScreenShown = create<boolean>(() => false);
 
-/** An effect for screens to run when they mount. */
+/** An effect for screens to run when they mount. The splash stays until the first one does. */
 export function reportScreenShown(): () => void {
+  if (!useFirstScreenShown.getState())
+    void SplashScreen.hideAsync();
   const timer = setTimeout(() => useFirstScreenShown.setState(true), SETTLE_MS);
   return () => clearTimeout(timer);
 }

@@ -1,40 +1,42 @@
-import type { ReactNode } from 'react';
-import type { Repository } from '@/lib/database/repository';
-import { useQuery } from '@tanstack/react-query';
-import { SplashScreen, Stack } from 'expo-router';
-import { useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FailureScreen } from '@/components/notice-screens';
 import { useColor } from '@/components/ui/colors';
-import { stacking } from '@/lib/device/stacking';
+import { Coverable, STACKING } from '@/lib/device/stacking';
 import { useFirstScreenShown } from '@/lib/first-screen';
 import { BackgroundWork } from './background-work';
 import { LaunchCar } from './launch-car';
-import { startUp } from './start-up';
+import { useStartUp } from './start-up';
 
-function Screens({ repository }: { repository: Repository }): ReactNode {
+/** A screen, once the database is open; or the reason why it is not. */
+function Started({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useStartUp();
+  return data ? children : error && <FailureScreen root title={t('common.cannotOpenTitle')} error={error} onRetry={() => void refetch()} />;
+}
+
+function screenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <Coverable><Started>{children}</Started></Coverable>;
+}
+
+function Services(): ReactNode {
+  const { data: started } = useStartUp();
   const firstScreenShown = useFirstScreenShown();
-  const page = useColor('page');
-  return (
+  return started && (
     <>
-      <Stack screenLayout={stacking.layout} screenOptions={{ ...stacking.options, headerShown: false, contentStyle: { backgroundColor: page } }} />
-      <LaunchCar />
-      {firstScreenShown && <BackgroundWork repository={repository} />}
+      <LaunchCar carId={started.launchCarId} />
+      {firstScreenShown && <BackgroundWork repository={started.repository} />}
     </>
   );
 }
 
-/** The screens, once the database is open; or the reason why it is not. */
+/** The navigator mounts while the database opens, and each screen waits for it. */
 export function AppStack(): ReactNode {
-  const { t } = useTranslation();
-  const { data: repository, error, isPending, refetch } = useQuery({ queryKey: ['start-up'], queryFn: startUp });
-
-  useEffect(() => {
-    if (!isPending)
-      void SplashScreen.hideAsync();
-  }, [isPending]);
-
-  if (!repository)
-    return error && <FailureScreen root title={t('common.cannotOpenTitle')} error={error} onRetry={() => void refetch()} />;
-  return <Screens repository={repository} />;
+  return (
+    <>
+      <Stack screenLayout={screenLayout} screenOptions={{ ...STACKING, headerShown: false, contentStyle: { backgroundColor: useColor('page') } }} />
+      <Services />
+    </>
+  );
 }

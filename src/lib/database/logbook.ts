@@ -83,13 +83,16 @@ export function patchLogbook(logbook: Logbook, table: Table, row: Row<Table>, de
   return table === 'maintenance' && deleted ? { ...next, reminders: next.reminders.map(unlink) } : next;
 }
 
+/** One query at a time: on Android, a statement being prepared can lose a race with the next one being registered. */
 export async function loadLogbook(connection: Connection, carId: string): Promise<Logbook | null> {
-  const [[car], fillUps, maintenance, extras, reminders] = await Promise.all([
-    selectRows(connection, 'cars', { id: carId }),
-    selectRows(connection, 'fillUps', { carId }),
-    selectRows(connection, 'maintenance', { carId }),
-    selectRows(connection, 'extras', { carId }),
-    selectRows(connection, 'reminders', { carId }),
-  ]);
-  return car ? { car, fillUps: sortRecords(fillUps), maintenance: sortRecords(maintenance), extras: sortRecords(extras), reminders } : null;
+  const [car] = await selectRows(connection, 'cars', { id: carId });
+  if (!car)
+    return null;
+  return {
+    car,
+    fillUps: sortRecords(await selectRows(connection, 'fillUps', { carId })),
+    maintenance: sortRecords(await selectRows(connection, 'maintenance', { carId })),
+    extras: sortRecords(await selectRows(connection, 'extras', { carId })),
+    reminders: await selectRows(connection, 'reminders', { carId }),
+  };
 }

@@ -45,6 +45,16 @@ it('enforces references, and keeps text as text', async () => {
   expect(await repository.list('cars', { name })).toHaveLength(1);
 });
 
+it('reads every number back with the same bits, in the order of entry', async () => {
+  const real = (min, max) => fc.double({ min, max, noNaN: true });
+  await fc.assert(fc.asyncProperty(fc.array(fc.tuple(real(1e-9, 2e7), real(0.1, 500), real(1e-9, 1e15)), { minLength: 100 }), async (numbers) => {
+    const repository = await openMemoryRepository();
+    const fillUps = numbers.map(([km, litres, unitPrice]) => aFillUp(km, litres, { unitPrice }));
+    await insertLogbook(repository, { fillUps });
+    expect(await repository.list('fillUps', { carId: 'car' })).toEqual(fillUps);
+  }), { numRuns: 10 });
+});
+
 it('words a full disk, and keeps what it had', async () => {
   const connection = await openSqlite();
   const repository = await openRepository(connection);

@@ -1,30 +1,35 @@
-import type { Row, Table } from '../records/tables';
+import type { Column, Row, Table } from '../records/tables';
 import type { Connection, SqlValue } from './sql';
-import { partition } from 'es-toolkit/array';
 import { columnsOf } from '../records/tables';
 
-/**
- * Rows go in many to a statement, as bound values. Numbers never travel as JSON,
- * in either direction: SQLite's decimal conversion can change a real's last bits.
- */
+/** Rows go in many to a statement, as bound values: SQLite's reading of a decimal in JSON can change a real's last bits. */
 const VALUES_PER_STATEMENT = 2400;
 
 function toSql(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value as SqlValue;
 }
 
+/** Left to itself, SQLite may write a real into JSON with 15 digits. With 20 it reads back as the same bits. */
+function asJson({ name, kind }: Column): string {
+  return kind === 'number' ? `iif(${name} IS NULL, NULL, format('%!.20g', ${name}))` : name;
+}
+
+function fromJson(value: unknown, kind: Column['kind']): unknown {
+  if (value === null || kind === 'text')
+    return value;
+  return kind === 'number' ? Number(value) : value === 1;
+}
+
 /** Rows whose columns equal those in `where`, in the order they were inserted. */
 export async function selectRows<T extends Table>(connection: Connection, table: T, where: Partial<Row<T>> = {}): Promise<Row<T>[]> {
+  const columns = columnsOf(table);
   const conditions = Object.keys(where).map(name => `${name} IS ?`).join(' AND ') || 'TRUE';
-  // Crossing from SQLite to JavaScript is paid by the cell, so all but the numbers cross as one.
-  const [numbers, packed] = partition(columnsOf(table), column => column.kind === 'number');
-  const cells = [...numbers.map(({ name }) => name), `json_array(${packed.map(({ name }) => name).join(',')}) AS packed`];
-  const found = await connection.getAllAsync<Record<string, unknown>>(`SELECT ${cells.join(',')} FROM ${table} WHERE ${conditions} ORDER BY rowid`, Object.values(where).map(toSql));
-  return found.map((source) => {
-    const values = JSON.parse(source.packed as string) as unknown[];
+  // Crossing from SQLite to JavaScript is paid by the cell, so the whole result crosses as one.
+  const sql = `SELECT json_group_array(json_array(${columns.map(asJson).join(',')})) AS json FROM (SELECT * FROM ${table} WHERE ${conditions} ORDER BY rowid)`;
+  const [found] = await connection.getAllAsync<{ json: string }>(sql, Object.values(where).map(toSql));
+  return (JSON.parse(found!.json) as unknown[][]).map((values) => {
     const row: Record<string, unknown> = {};
-    packed.forEach(({ name, kind }, index) => row[name] = kind === 'boolean' ? values[index] === 1 : values[index]);
-    numbers.forEach(({ name }) => row[name] = source[name]);
+    columns.forEach(({ name, kind }, index) => row[name] = fromJson(values[index], kind));
     return row as Row<T>;
   });
 }

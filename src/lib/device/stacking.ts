@@ -1,7 +1,9 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export type Stacking = { options: NativeStackNavigationOptions; layout?: (props: { children: ReactElement }) => ReactElement };
+// How screens cover each other. A phone's own stack needs no help.
+export const STACKING: NativeStackNavigationOptions = {};
 
-/** How screens cover each other. A phone's own stack needs no help. */
-export const stacking: Stacking = { options: {} };
+export function Coverable({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

@@ -21,10 +21,11 @@ export function useFormat(): Format {
   return usePreferences(preferences => preferences.format);
 }
 
-export async function loadPreferences(repository: Repository): Promise<void> {
+export async function loadPreferences(repository: Repository): Promise<Settings> {
   const settings = await repository.settings();
   if (i18n.language !== settings.language)
     await i18n.changeLanguage(settings.language);
   usePreferences.setState(preferencesOf(settings));
   cacheLaunchCar(settings.launchCarId);
+  return settings;
 }

@@ -1,0 +1,2 @@
+import '@/features/shell/before-router';
+import 'expo-router/entry';
