@@ -1,13 +1,3 @@
-jest.mock('expo-sqlite', () => ({
-  async openDatabaseAsync(name) {
-    const { databases } = require('../phone').phone;
-    const connection = databases.get(name) ?? await require('../../../scripts/sqlite').openSqlite();
-    if (name !== ':memory:')
-      databases.set(name, connection);
-    return Object.assign(connection, { closeAsync: async () => {} });
-  },
-}));
-
 jest.mock('react-native-mmkv', () => ({ createMMKV: () => ({
   getString: key => require('../phone').phone.mmkv.get(key),
   set: (key, value) => require('../phone').phone.mmkv.set(key, value),
