@@ -14,7 +14,7 @@ export const reminderSchema = z.object({
   repeatMonths: optional(whole(1, 240, 'errors.repeatMonthsRange')),
   repeatKm: optional(positiveKm),
   /** Only `done` is a fact. Whether an open reminder is due or overdue is worked out when it is shown. */
-  status: z._default(z.enum(['upcoming', 'done']), 'upcoming'),
+  status: z._default(z.pipe(z.enum(['upcoming', 'due', 'overdue', 'done']), z.transform(status => (status === 'done' ? 'done' : 'upcoming'))), 'upcoming'),
   /** Where the wait began, for the progress bar. */
   startDate: optional(day),
   startOdometerKm: optional(km),

@@ -7,8 +7,9 @@ const NAMES = {
   unitPrice: 'unitprice volumeprice priceperunit priceunit unitcost costperunit fuelprice gasprice pumpprice ppl ppg rate 单价 單價 油价 油價',
   totalCost: '实付金额 实付 实际金额 amountpaid totalpaid paid totalcost total totalprice totalamount totalspent fuelcost cost spent sum 总价 总金额 总额 总费用 加油金额 金额 金額 油费 费用 花费 amount',
   price: 'price 价格 價格',
-  isFull: 'isfull full fulltank tankfull isfulltank isfilltofull filltofull filledtofull filledup fullfillup fullfill filltype fullpartial 加满 加滿 是否加满 满箱 满油 跳枪 是否跳枪',
+  isFull: 'isfull full fulltank tankfull isfulltank isfilltofull filltofull filledtofull filledup filledtankcompletely fullfillup fullfill filltype fullpartial 加满 加滿 是否加满 满箱 满油 跳枪 是否跳枪',
   partial: 'partial ispartial partialfuelup partialfillup partialfill partialtank partialrefuel notfull 未加满 部分加油',
+  fillCode: 'fillcode',
   missedPrevious: 'missedprevious missed ismissed missedfuelup missedfillup missedfill missedlast missedpreviousfillup previousmissed previousmissedfillups skipped 漏记 漏記 是否漏记 上次漏记',
   note: 'note notes comment comments remark remarks memo description 备注 備註 说明',
   car: 'carname vehiclename car vehicle carid vehicleid 车辆 車輛 车辆名称 车名 plate 车牌 车牌号',
@@ -17,7 +18,9 @@ const NAMES = {
 
 export type Role = keyof typeof NAMES;
 
+/** Tried in this order, so that the last letter of "optional" is not taken for litres. */
 const UNIT_NAMES = {
+  filler: 'per|in|optional|yn|yesno|每',
   km: 'kilomet(?:er|re)s?|kms?|公里|千米',
   mi: 'miles?|mi|英里',
   ukGal: '(?:uk|imp|imperial)gal(?:lon)?s?|gal(?:lon)?s?(?:uk|imp|imperial)|英制加仑',
@@ -25,7 +28,6 @@ const UNIT_NAMES = {
   L: 'lit(?:er|re)s?|ltrs?|l|公升|升',
   cents: 'cents?|pence|ct|p',
   currency: 'usd|eur|euros?|gbp|cny|rmb|yuan|cad|aud|chf|jpy|inr|dollars?|人民币|元',
-  filler: 'per|in|optional|yn|yesno|每',
 };
 
 type Unit = keyof typeof UNIT_NAMES;
@@ -90,20 +92,29 @@ function roleOf(name: string, { distance, volume, currency, cents }: NamedUnits)
   return currency && !volume && known?.role === 'litres' ? { role: 'totalCost', rank: KNOWN.size } : known;
 }
 
+/** The units in a header's brackets. A word that merely ends like one, as "total" or "pump" does, names none. */
+function unitsInAside(aside: string): Unit[] {
+  const whole = peel(aside, rest => rest === '');
+  const words = whole.rest === '' ? [whole] : aside.split(/[^a-z\u4E00-\u9FFF]+/).map(word => peel(word, rest => rest === ''));
+  return words.flatMap(({ rest, units }) => (/[a-z]$/.test(rest) ? [] : units));
+}
+
 function readHeading(cell: string, index: number): Heading[] {
   const text = cell.length > LONGEST_HEADING ? '' : cell.normalize('NFKC').toLowerCase().replace(/^(每升|每加仑)(.+)/, '$2$1').replace(/^(升|加仑)数$/, '$1');
   const bracket = text.search(/[([]/);
   const name = peel(bracket < 0 ? text : text.slice(0, bracket), rest => rest === '' || KNOWN.has(rest));
-  const aside = peel(bracket < 0 ? '' : text.slice(bracket), rest => rest === '');
+  const aside = bracket < 0 ? '' : text.slice(bracket);
   // "Fuel (L/100km)" is a rate, whatever comes before it.
-  if (/100/.test(aside.rest))
+  if (aside.includes('100'))
     return [];
-  const units = describe([...aside.units, ...name.units], text);
+  const units = describe([...unitsInAside(aside), ...name.units], text);
   const role = roleOf(name.rest, units);
   return role ? [{ ...units, ...role, index }] : [];
 }
 
 /** The recognised columns of a header row, the best name for each role first. */
 export function readHeadings(cells: readonly string[]): Heading[] {
-  return cells.flatMap(readHeading).sort((a, b) => a.rank - b.rank);
+  // Spritmonitor's "Type" says how full the tank was. In other files that name may mean anything.
+  const names = cells.includes('BC-Consumption') ? cells.map(cell => (cell === 'Type' ? 'fill code' : cell)) : cells;
+  return names.flatMap(readHeading).sort((a, b) => a.rank - b.rank);
 }

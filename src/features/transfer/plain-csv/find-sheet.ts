@@ -21,6 +21,8 @@ export type Sheet = {
   rows: SheetRow[];
   /** The numbers of rows left out as totals or remarks. */
   skippedRows: number[];
+  /** The number of the row from which the file holds other tables. */
+  otherTablesAt: number | null;
 };
 
 function columnsIn(headings: readonly Heading[]): Sheet['columns'] {
@@ -51,11 +53,28 @@ function isUnitsRow(cells: readonly string[]): boolean {
   return !cells.some(cell => /\d/.test(cell)) && cells.some(cell => cell.trim() !== '' && unitsBeside(cell.replace(/[()[\]]/g, '')));
 }
 
+/** Where the fill-ups end in a file of several tables, as Fuelio and Drivvo write: at a `##` title over another header. */
+function endOfTable(lines: readonly string[][], headerAt: number): number {
+  const isOtherHeader = (cells: readonly string[] = []): boolean => cells.length > 1 && !isBlank(cells) && !cells.some(cell => /^\d/.test(cell)) && cells.join() !== lines[headerAt]!.join();
+  const end = lines.findIndex((cells, index) => index > headerAt && cells[0]?.startsWith('##') && isOtherHeader(lines[index + 1]));
+  return end < 0 ? lines.length : end;
+}
+
+/** A repeated column is harmless if it holds nothing, as Drivvo's for a second and third fuel do. */
+function refuseTwins({ name, header, columns, rows }: Sheet, headings: readonly Heading[], headerAt: number): void {
+  const twin = headings.find(({ role, index }) => columns[role] && columns[role].index !== index
+    && header[columns[role].index]!.toLowerCase() === header[index]!.toLowerCase()
+    && rows.some(({ cells }) => /[^\s0.,]/.test(cells[index] ?? '')));
+  if (twin)
+    throw rowError(name, headerAt + 1, t('plainCsv.twinColumns', { column: header[twin.index] }));
+}
+
 function readSheet(name: string, text: string, delimiter: string, headerAt: number): Sheet {
   const spaced = readRows(text.slice(0, HEAD.characters), delimiter, headerAt + 1).rows[headerAt]!.slice(1).some(cell => cell.startsWith(' '));
   // After `a, ` a quote would not count as opening a cell.
   const { rows: lines, brokenAt } = readAllRows(spaced ? text.replace(new RegExp(`([${delimiter}]|^) +"`, 'gm'), '$1"') : text, delimiter, headerAt, name);
-  if (brokenAt !== undefined)
+  const end = endOfTable(lines, headerAt);
+  if (brokenAt !== undefined && brokenAt < end)
     throw rowError(name, brokenAt + 1, t('transfer.brokenQuote'));
 
   const header = lines[headerAt]!.map(cell => cell.trim());
@@ -64,13 +83,10 @@ function readSheet(name: string, text: string, delimiter: string, headerAt: numb
   if (missingFrom(columnsIn(headings)).length > 0)
     throw rowError(name, headerAt + 2, t('plainCsv.oddUnits'));
   const columns = columnsIn(headings);
-  const twin = headings.find(({ role, index }) => columns[role] && columns[role].index !== index && header[columns[role].index]!.toLowerCase() === header[index]!.toLowerCase());
-  if (twin)
-    throw rowError(name, headerAt + 1, t('plainCsv.twinColumns', { column: header[twin.index] }));
 
-  const sheet: Sheet = { name, delimiter, header, columns, rows: [], skippedRows: [] };
+  const sheet: Sheet = { name, delimiter, header, columns, rows: [], skippedRows: [], otherTablesAt: end < lines.length ? end + 1 : null };
   const dateAt = columns.date!.index;
-  for (let index = headerAt + (units ? 2 : 1); index < lines.length; index++) {
+  for (let index = headerAt + (units ? 2 : 1); index < end; index++) {
     const cells = lines[index]!;
     if (isBlank(cells) || cells[dateAt]?.trim() === header[dateAt])
       continue;
@@ -79,12 +95,14 @@ function readSheet(name: string, text: string, delimiter: string, headerAt: numb
     else
       sheet.rows.push({ number: index + 1, cells });
   }
+  refuseTwins(sheet, headings, headerAt);
   return sheet;
 }
 
 /** Finds the separator and the header by trying each. If there is none, returns a message that says what is missing. */
 export function findSheet(name: string, fileText: string): Sheet | string {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  // Drivvo closes the quotes of two column names too early.
+  const text = fileText.replace(/\r\n?/g, '\n').replace(/("Filled tank completely)" (\d)/g, '$1 $2"');
   let missing = missingFrom({});
   for (const delimiter of DELIMITERS) {
     for (const [index, cells] of readRows(text.slice(0, HEAD.characters), delimiter, HEAD.rows).rows.entries()) {

@@ -1,5 +1,7 @@
 import type { Role } from './columns';
 import type { Sheet } from './find-sheet';
+import type { Decide } from './questions';
+import { t } from '@/lib/i18n';
 import { badCell } from '../row-errors';
 
 const TICK = /^[x✓✔√☑✅*]$/;
@@ -9,34 +11,52 @@ const FULL = /^(?:full|full tank|加满|已加满|满)$/;
 const PARTIAL = /^(?:partial|part|not full|未加满|未满|没加满|部分)$/;
 const MISSED = /^(?:missed|漏记)$/;
 
-/** Words that answer a column's question in its own terms. */
-const OWN_WORDS = { isFull: [FULL, PARTIAL], partial: [PARTIAL, FULL], missedPrevious: [MISSED, NO] } as const;
+/** Words that answer a column's question in its own terms. Spritmonitor's codes are 1 full, 2 partial and 3 first, which is full too. */
+const OWN_WORDS = { isFull: [FULL, PARTIAL], fillCode: [/^3$/, /^2$/], partial: [PARTIAL, FULL], missedPrevious: [MISSED, NO] } as const;
 
-function flagReader({ columns, rows }: Sheet, role: Role & keyof typeof OWN_WORDS): (cells: readonly string[]) => boolean | undefined {
+type FlagRole = Role & keyof typeof OWN_WORDS;
+type FlagReader = (cells: readonly string[]) => boolean | undefined;
+
+function wordOf(cell = ''): string {
+  return cell.normalize('NFKC').replace(/\uFE0F/g, '').trim().toLowerCase();
+}
+
+/** Null while it is open what a blank means. */
+function flagReader({ name, header, columns, rows }: Sheet, role: FlagRole, decide: Decide): FlagReader | null {
   const index = columns[role]?.index;
   if (index === undefined)
     return () => undefined;
-  const wordOf = (cell = ''): string => cell.normalize('NFKC').replace(/\uFE0F/g, '').trim().toLowerCase();
   const words = new Map(Array.from(new Set(rows.map(row => row.cells[index])), cell => [cell, wordOf(cell)]));
   const used = [...words.values()];
   const [yes, no] = OWN_WORDS[role];
-  // In a column of ticks a blank means no, and beside a real tick an x is a cross.
-  const blank = used.some(word => TICK.test(word)) && !used.some(word => NO.test(word)) ? false : undefined;
+  const isNo = (word: string): boolean => NO.test(word) || no.test(word);
+  const hasTicks = used.some(word => TICK.test(word));
+  // Beside a real tick an x is a cross.
   const xIsCross = used.some(word => word !== 'x' && TICK.test(word));
+
+  // In a column of ticks a blank means no. In a full column that only ever says yes, it may mean either.
+  let blank = hasTicks && !used.some(isNo) ? false : undefined;
+  if (role === 'isFull' && !hasTicks && used.includes('') && used.some(Boolean) && !used.some(isNo)) {
+    const answer = decide(`blank ${name}`, t('plainCsv.whichBlank', { column: header[index] }), [{ value: 'no', label: t('fillUps.fixPartial') }, { value: 'yes', label: t('fillUps.full') }]);
+    if (answer === null)
+      return null;
+    blank = answer === 'yes';
+  }
+
   return (cells) => {
     const word = words.get(cells[index])!;
     if (word === '')
       return blank;
-    if (NO.test(word) || no.test(word) || (word === 'x' && xIsCross))
+    if (isNo(word) || (word === 'x' && xIsCross))
       return false;
     if (YES.test(word) || yes.test(word) || TICK.test(word))
       return true;
-    throw badCell(role === 'partial' ? 'isFull' : role);
+    throw badCell(role === 'missedPrevious' ? role : 'isFull');
   };
 }
 
-/** A row is full and follows no missed fill-up unless it says otherwise. */
-export function flagsReader(sheet: Sheet): (cells: readonly string[]) => { isFull: boolean; missedPrevious: boolean } {
-  const [full, partial, missed] = [flagReader(sheet, 'isFull'), flagReader(sheet, 'partial'), flagReader(sheet, 'missedPrevious')];
-  return cells => ({ isFull: (full(cells) ?? true) && !partial(cells), missedPrevious: missed(cells) ?? false });
+/** A row is full and follows no missed fill-up unless it says otherwise. Null while a question is open. */
+export function flagsReader(sheet: Sheet, decide: Decide): ((cells: readonly string[]) => { isFull: boolean; missedPrevious: boolean }) | null {
+  const [full, partial, missed] = ([sheet.columns.isFull ? 'isFull' : 'fillCode', 'partial', 'missedPrevious'] as const).map(role => flagReader(sheet, role, decide));
+  return full && partial && missed ? cells => ({ isFull: (full(cells) ?? true) && !partial(cells), missedPrevious: missed(cells) ?? false }) : null;
 }

@@ -30,6 +30,10 @@ it.each([
   '加油日期，里程（公里），加油量（升），实付金额（元），是否加满\n2025年4月2日 下午3:05，41200，３０.５，55.2，是\n2025/4/19，41650，12，1021.6，否',
   'sep=,\nDate, Mileage, Quantity, "Total cost", "Fill type", Note\n, km, L, EUR, , \n4/2/25, 4.12E+04, 30.5, 55.2, Full, "a, b"\n4/19/25, 41650, 12, "1,021.60", Partial, \nExported from my notebook',
   'date|odometer|volume|price|unit price|isFull\n45749|41200|30.5|55.2|9|TRUE\n45766|41650|12|1021.6|0|FALSE\n45766|41650|12|1021.6|0|FALSE',
+  '"## Vehicle"\n"Name","DistUnit"\n"Polo","0"\n"## Log"\n"Data","Odo (km)","Fuel (litres)","Full","Price (optional)","l/100km (optional)","VolumePrice"\n"2025-04-19 18:15","41650.0","12.0","0","1021.6",,"85.1"\n"2025-04-02 08:00","41200.0","30.5","1","55.2",,"1.81"\n"## CostCategories"\n"CostTypeID","Name"\n"1","Service"',
+  '##Refuelling\n"Odometer (km)","Date","Fuel","Total cost","Volume","Filled tank completely","Total cost","Volume","Filled tank completely" 2,"Notes"\n"41650","2025-04-19 09:00:00","Diesel","1021.6","12","No","0","0","No",""\n"41200","2025-04-02 09:00:00","Diesel","55.2","30.5","Yes","0","0","No",""\n##Service\n"Odometer (km)","Date","Total cost","Place"\n"41300","2025-04-05 09:00:00","90","The "Best" Garage"',
+  'Date;Odometer;Quantity;Total price;Type;Fuel;BC-Consumption\n19.04.2025;41650,00;12,00;1021,60;2;7;0,00\n02.04.2025;41200,00;30,50;55,20;3;7;0,00',
+  'date,odometer,litres,total,full\n2025-04-02,41200,30.5,55.2,yes\n## holiday\n2025-04-19,41650,12,1021.6,no\n',
 ])('reads the same two fill-ups however they are written (case %#)', async (text) => {
   expect((await rowsOf(text)).map(row => [dayOf(row.date), row.odometerKm, row.litres, row.totalCost, row.isFull])).toEqual([['2025-04-02', 41200, 30.5, 55.2, true], ['2025-04-19', 41650, 12, 1021.6, false]]);
 });
@@ -42,6 +46,8 @@ it.each([
   ['miles,Fuel (UK gal),Cost per gallon (UK)', {}, [1609.344, 15 * 4.54609, 51.89]],
   ['odometer,litres,Total (cents)', {}, [1000, 15, 0.03]],
   ['odometer,litres,Price (p/l)', {}, [1000, 15, 0.52]],
+  ...['total', 'diesel', 'VAT incl.', 'pump', 'EUR incl. VAT'].map(aside => [`odometer,litres,Cost (${aside})`, {}, [1000, 15, 3.46]]),
+  ['odometer,litres,Cost (EUR/L at the pump)', {}, [1000, 15, 51.89]],
 ])('takes the units of "%s"', async (header, units, expected) => {
   const [row] = await rowsOf(`date,${header}\n2025-01-01,1000,15,3.459`, { units });
   expect([row.odometerKm, row.litres, row.totalCost]).toEqual(expected);
@@ -83,6 +89,17 @@ it('asks what a file cannot settle, and follows the answers', async () => {
   expect([plan, questions.map(question => question.answer)]).toEqual([undefined, ['unitPrice', null, null]]);
   const [row] = await rowsOf(text, { answers: Object.fromEntries(questions.map(({ id, options }) => [id, options[1].value])) });
   expect([dayOf(row.date), row.totalCost]).toEqual(['2025-03-04', 1789]);
+});
+
+it('asks what a blank means in a full column that only says yes', async () => {
+  const text = 'date,odometer,litres,total,加满\n2025-01-01,1000,40,320,是\n2025-01-09,1200,10,80,';
+  await expect(rowsOf(text)).rejects.toThrow('blank in the column “加满”');
+  for (const answer of ['yes', 'no'])
+    expect((await rowsOf(text, { answers: { 'blank log.csv': answer } })).map(row => row.isFull)).toEqual([true, answer === 'yes']);
+});
+
+it('takes car names that differ only in case for one car', async () => {
+  expect((await planOf('date,odometer,litres,total,car\n2025-01-01,1000,40,320,Golf\n2025-01-09,1500,40,320,GOLF')).plan).toMatchObject({ car: { name: 'Golf' }, fillUps: { length: 2 } });
 });
 
 it('moves an untimed row within its day, and skips one that is there already', async () => {

@@ -29,6 +29,7 @@ export function previewLines({ sheets, ignoredFiles }: PlainFiles, { fillUps, al
     [t('plainCsv.average'), (estimate === null ? '' : '≈') + format.consumption(average ?? estimate)],
     [t('transfer.skipped'), alreadyPresent > 0 ? formatNumber(alreadyPresent) : ''],
     [t('plainCsv.skippedRows'), listOf(sheets.flatMap(sheet => sheet.skippedRows))],
+    [t('plainCsv.otherTables'), listOf(sheets.flatMap(sheet => sheet.otherTablesAt ?? []))],
     [t('plainCsv.ignoredColumns'), listOf(ignoredColumns)],
     [t('plainCsv.ignoredFiles'), listOf(ignoredFiles)],
   ];

@@ -62,14 +62,14 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
   const roles = moneyRoles(sheet, decide);
   const mark = decimalMarkOf(sheet, label, decide);
   const order = dateOrderOf(sheet.name, label, rows, format, decide);
-  if (!mark || !order)
+  const readFlags = flagsReader(sheet, decide);
+  if (!mark || !order || !readFlags)
     return null;
 
   const units = unitsOfSheet(sheet, roles, settings);
   const { distance } = unitsOf({ ...settings, distanceUnit: units.distance });
   const litresPerUnit = LITRES_PER[units.volume];
   const priceScale = litresPerUnit / LITRES_PER[units.pricePer];
-  const readFlags = flagsReader(sheet);
 
   function numberIn(cells: readonly string[], role: Role, column: string, volume?: VolumeUnit): number | null {
     const split = splitNumber(cellOf(cells, role));
