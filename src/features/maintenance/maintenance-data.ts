@@ -4,19 +4,22 @@ import type { Repository } from '@/lib/database/repository';
 import type { Transaction } from '@/lib/database/store';
 import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
-import { completeReminder, startReminder } from '@/features/reminders/reminder-data';
+import { completeReminder, recountReminder, startReminder, undoCompletion } from '@/features/reminders/reminder-data';
 import { transactionWithFiles } from '@/lib/database/unused-files';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { InputError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { isSet } from './intervals';
-import { itemName, itemOfReminder } from './items';
+import { isReminderFor, itemName, itemOfReminder } from './items';
 
 type SaveOptions = {
-  isNew: boolean;
+  /** The record as it was, for an edit. */
+  saved: Maintenance | null;
   photos: readonly string[];
   completes?: Reminder | null;
+  /** The reminder that the record completed by mistake. */
+  reopens?: Reminder | null;
   next?: (Interval & { leadKm: number }) | null;
 };
 
@@ -28,12 +31,26 @@ async function setPhotos(tx: Transaction, maintenanceId: string, paths: readonly
     await tx.insert('attachments', { id: newId(), maintenanceId, filePath, mimeType: 'image/jpeg', createdAt: now() });
 }
 
+/** The reminder that a record completed, and those counted from it, follow its new date and reading. */
+async function correctRecord(tx: Transaction, before: Maintenance, after: Maintenance): Promise<void> {
+  await tx.update('maintenance', after.id, after);
+  const [completed] = await tx.list('reminders', { maintenanceId: after.id });
+  if (completed)
+    await tx.update('reminders', completed.id, { lastDoneAt: after.date });
+  for (const reminder of await tx.list('reminders', { carId: after.carId, status: 'upcoming' })) {
+    if (reminder.previousId === completed?.id || isReminderFor(before, reminder))
+      await recountReminder(tx, reminder, before, after);
+  }
+}
+
 /** The record, its photos and what it does to reminders, all or nothing. */
-export function saveMaintenance(repository: Repository, record: Maintenance, { isNew, photos, completes, next }: SaveOptions): Promise<void> {
+export function saveMaintenance(repository: Repository, record: Maintenance, { saved, photos, completes, reopens, next }: SaveOptions): Promise<void> {
   return transactionWithFiles(repository, async (tx) => {
     if (next && !isSet(next))
       throw new InputError({ repeatMonths: t('maintenance.needInterval') });
-    await (isNew ? tx.insert('maintenance', record) : tx.update('maintenance', record.id, record));
+    if (reopens)
+      await undoCompletion(tx, reopens.id);
+    await (saved ? correctRecord(tx, saved, record) : tx.insert('maintenance', record));
     await setPhotos(tx, record.id, photos);
     if (completes)
       await completeReminder(tx, completes.id, record, record.id);

@@ -12,31 +12,22 @@ import { MomentField } from '@/components/form/date-fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { NumberField } from '@/components/form/number-field';
 import { PhotosField } from '@/components/form/photos-field';
-import { confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { TextField } from '@/components/form/text-field';
 import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
 import { FailureScreen } from '@/components/notice-screens';
-import { defaultLeadKm } from '@/features/reminders/presets';
-import { readInterval } from '@/features/reminders/reminder-values';
-import { askForAlerts } from '@/features/reminders/use-alert-permission';
 import { getRepository } from '@/lib/database/connection';
 import { now } from '@/lib/dates';
-import { newId } from '@/lib/device/ids';
-import { readEntry } from '@/lib/number-entry';
 import { useFormat } from '@/lib/preferences/store';
 import { queryKeys } from '@/lib/queries';
 import { MAX_ATTACHMENTS } from '@/lib/records/attachment';
-import { trimmedOrNull } from '@/lib/records/fields';
 import { ITEM_TYPES } from '@/lib/records/maintenance';
-import { parseRow } from '@/lib/records/tables';
 import { FollowUpFields } from './components/follow-up-fields';
 import { PhotoViewer } from './components/photo-viewer';
 import { SuggestedField } from './components/suggested-field';
 import { askToDeleteMaintenance } from './delete-maintenance';
-import { followUpOf } from './follow-up';
 import { namesUsed } from './items';
-import { saveMaintenance } from './maintenance-data';
-import { maintenanceValues, readService } from './maintenance-values';
+import { maintenanceValues } from './maintenance-values';
+import { submitMaintenance } from './submit-maintenance';
 
 function MaintenanceForm({ logbook, saved, savedPhotos }: RecordProps<Maintenance> & { savedPhotos: string[] }): ReactNode {
   const { t } = useTranslation();
@@ -47,21 +38,7 @@ function MaintenanceForm({ logbook, saved, savedPhotos }: RecordProps<Maintenanc
   const photos = useFormValue(form, values => values.photos);
   const [viewing, setViewing] = useState<number | null>(null);
   const earlier = namesUsed(logbook.maintenance);
-
-  const save: FormAction<MaintenanceValues> = async (values, repository) => {
-    refuseFuture(values.date);
-    const service = readService(values, saved, units);
-    const paid = { cost: readEntry(values.cost, units.money), shop: trimmedOrNull(values.shop), notes: trimmedOrNull(values.notes) };
-    const record = parseRow('maintenance', { ...service, ...paid, id: saved?.id ?? newId(), carId: logbook.car.id, createdAt: saved?.createdAt ?? now() });
-    if (!await confirmReading(logbook, record.odometerKm))
-      return false;
-    const offers = followUpOf(logbook, service, format);
-    const next = offers.next && values.remind ? { ...readInterval(values, units), leadKm: defaultLeadKm(format) } : null;
-    await saveMaintenance(repository, record, { isNew: !saved, photos: values.photos, completes: values.complete ? offers.completes : null, next });
-    if (next)
-      void askForAlerts(repository);
-    return true;
-  };
+  const save: FormAction<MaintenanceValues> = (values, repository) => submitMaintenance(repository, { logbook, saved }, values, format);
 
   return (
     <FormScreen form={form} title={t(saved ? 'maintenance.edit' : 'maintenance.add')} onSave={save} onDelete={saved ? (_values, repository) => askToDeleteMaintenance(repository, saved) : undefined}>

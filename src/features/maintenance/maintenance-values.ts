@@ -17,6 +17,8 @@ export type MaintenanceValues = IntervalValues & Record<'customLabel' | 'shop' |
   /** Whether to take the follow-up's two offers, where they are made. */
   complete: boolean;
   remind: boolean;
+  /** Takes the place of `complete` for a doubtful offer, and starts off. */
+  completeAnyway: boolean;
 };
 
 export function maintenanceValues(saved: Maintenance | null, photos: string[], date: Moment, units: Units): MaintenanceValues {
@@ -31,6 +33,7 @@ export function maintenanceValues(saved: Maintenance | null, photos: string[], d
     photos,
     complete: true,
     remind: false,
+    completeAnyway: false,
     ...intervalValues({}, units),
   };
 }

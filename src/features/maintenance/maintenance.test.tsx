@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFormat } from '@/lib/format';
-import { field, fill, launchApp, save, see, seeFigure, tap } from '@/testing/app';
+import { field, fill, launchApp, pickDate, save, see, seeFigure, tap } from '@/testing/app';
 import { storedFiles } from '@/testing/device';
 import { phone } from '@/testing/phone';
 import { aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
@@ -26,8 +26,16 @@ describe('what a service offers', () => {
   });
 
   it('is nothing for an old receipt', () => {
-    expect(offer({ maintenance: earlier }, on('2024-01-01', 100))).toEqual({ completes: null, next: null });
-    expect(offer({ reminders: [aReminder({ dueOdometerKm: 30000, startDate: '2026-04-01' })] })).toEqual({ completes: null, next: null });
+    expect(offer({ maintenance: earlier }, on('2024-01-01', 100))).toMatchObject({ completes: null, next: null });
+  });
+
+  it('is nothing for the receipt of a job that was marked done', () => {
+    expect(offer({ reminders: [aReminder({ dueOdometerKm: 25000, startDate: '2026-03-01', previousId: 'done' })] })).toMatchObject({ completes: null, next: null });
+  });
+
+  it('is to complete the most urgent of an item\'s reminders', () => {
+    const reminders = [30000, 19000].map(dueOdometerKm => aReminder({ dueOdometerKm }));
+    expect(offer({ reminders, fillUps: [aFillUp(20000)] }).completes).toBe(reminders[1]);
   });
 
   it('is to complete a reminder with the same item or title, and no other', () => {
@@ -65,6 +73,15 @@ it('keeps up to five photos, shows them, and removes the files of those that go'
   expect(await storedFiles()).toEqual([]);
 });
 
+it('refuses a photo that a full disk cut off', async () => {
+  await open();
+  await newRecord();
+  Object.assign(phone, { photos: [{ width: 10, height: 10 }], roomForPhotos: false });
+  await tap('Take photo');
+  await see(/^The storage is full/);
+  expect(await storedFiles()).toEqual([]);
+});
+
 it('suggests earlier names, allows a free job, and starts the next reminder', async () => {
   const repository = await open({ maintenance: [aService({ itemType: 'other', customLabel: 'Coolant', shop: 'Riverside' })] });
   await newRecord();
@@ -92,6 +109,57 @@ it('completes the matching reminder from the form, and unlinks it when the recor
   expect(await repository.list('reminders')).toMatchObject([{ status: 'done', maintenanceId: record.id }, { dueOdometerKm: 15900 }]);
   await repository.delete('maintenance', record.id);
   expect((await repository.list('reminders'))[0]).toMatchObject({ status: 'done', maintenanceId: null });
+});
+
+it('offers, without assuming it, to count a new reminder from a service of before', async () => {
+  const repository = await open({ reminders: [aReminder({ dueOdometerKm: 15500, repeatKm: 5000, startDate: '2025-06-01' })] });
+  await newRecord();
+  await pickDate('Date', new Date(2025, 0, 10));
+  expect(screen.getByRole('switch', { name: /^Complete the reminder/ })).not.toBeChecked();
+  await tap(/^Complete the reminder/, 'switch');
+  await save({ Cost: '300', Odometer: '5600' });
+  expect(await repository.list('reminders')).toMatchObject([{ status: 'done' }, { dueOdometerKm: 10600 }]);
+});
+
+describe('correcting a service', () => {
+  async function logged() {
+    const repository = await open({ reminders: [aReminder({ dueOdometerKm: 11000, repeatKm: 5000, repeatMonths: 6 })] });
+    await newRecord();
+    await save({ Cost: '300', Odometer: '19000' });
+    await tap(/ · 19,000 km/);
+    return repository;
+  }
+
+  it('moves the reminder that was counted from it', async () => {
+    const repository = await logged();
+    await pickDate('Date', new Date(2025, 7, 31));
+    await save({ Odometer: '10900' });
+    expect(await repository.list('reminders')).toMatchObject([{ lastDoneAt: expect.stringMatching(/^2025-08-31/) }, { dueOdometerKm: 15900, dueDate: '2026-02-28', startOdometerKm: 10900 }]);
+  });
+
+  it('leaves a target that the owner has set', async () => {
+    const repository = await logged();
+    await repository.update('reminders', (await repository.list('reminders'))[1].id, { dueOdometerKm: 22222 });
+    await save({ Odometer: '10900' });
+    expect((await repository.list('reminders'))[1].dueOdometerKm).toBe(22222);
+  });
+
+  it.each([['Reopen it', ['upcoming']], ['Keep it done', ['done', 'upcoming']]])('to another item asks about the reminder it completed: %s', async (answer, statuses) => {
+    const repository = await logged();
+    await tap('Tyres', 'radio');
+    await save();
+    await tap(answer);
+    expect((await repository.list('reminders')).map(reminder => reminder.status)).toEqual(statuses);
+    expect(await repository.list('maintenance')).toMatchObject([{ itemType: 'tyres' }]);
+  });
+});
+
+it('names the Mark done that holds a reading in the way', async () => {
+  await open({ reminders: [aReminder({ dueOdometerKm: 11000, status: 'done', doneOdometerKm: 19000 })] });
+  await tap('Reminders');
+  await tap(/^Update odometer/);
+  await save({ Odometer: '11000' });
+  await see(/^“Oil change” was marked done at 19,000 km/);
 });
 
 it('makes the linked record from Mark done', async () => {

@@ -9,7 +9,7 @@ import { confirmReading } from '@/components/form/record-checks';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { confirmDelete } from '@/components/ui/ask';
 import { Detail } from '@/components/ui/text';
-import { latestOdometerKm } from '@/lib/database/readings';
+import { highestRecordedKm, latestOdometerKm } from '@/lib/database/readings';
 import { now } from '@/lib/dates';
 import { InputError } from '@/lib/errors';
 import { readEntry } from '@/lib/number-entry';
@@ -31,8 +31,13 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
     const readingKm = parseColumn('cars', 'readingKm', readEntry(values.readingKm, format.units.distance));
     // It may correct the last update, but not go below what the records say.
     const floorKm = latestOdometerKm({ ...logbook, car: { ...car, readingKm: null } }) ?? 0;
-    if (readingKm === null || compareKm(readingKm, floorKm) < 0)
-      throw new InputError({ readingKm: readingKm === null ? t('errors.required') : t('reminders.belowRecords', { reading: format.distance(floorKm) }) });
+    if (readingKm === null)
+      throw new InputError({ readingKm: t('errors.required') });
+    if (compareKm(readingKm, floorKm) < 0) {
+      // A reading given at Mark done is on no record, so the timeline would not lead to it.
+      const done = floorKm === highestRecordedKm(logbook) ? undefined : logbook.reminders.find(reminder => reminder.doneOdometerKm === floorKm);
+      throw new InputError({ readingKm: t(done ? 'reminders.belowDone' : 'reminders.belowRecords', { reading: format.distance(floorKm), title: done?.title }) });
+    }
     if (!await confirmReading(logbook, readingKm))
       return false;
     await repository.update('cars', car.id, { readingKm, readingDate: now() });

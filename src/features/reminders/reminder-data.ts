@@ -68,6 +68,19 @@ export async function undoCompletion(tx: Transaction, id: string): Promise<void>
   await tx.update('reminders', id, { status: 'upcoming', lastDoneAt: null, doneOdometerKm: null, maintenanceId: null });
 }
 
+/** Moves a reminder that was counted from `before` along with its correction. A target that the owner has set since stays. */
+export async function recountReminder(tx: Transaction, reminder: Reminder, before: Done, after: Done): Promise<void> {
+  const countedFrom = ({ date, odometerKm }: Done): ReturnType<typeof dueAfter> => dueAfter(dayOf(date), odometerKm, reminder);
+  const [was, { dueDate, dueOdometerKm, ...start }] = [countedFrom(before), countedFrom(after)];
+  if (reminder.startDate !== was.startDate || reminder.startOdometerKm !== was.startOdometerKm)
+    return;
+  await editReminder(tx, reminder.id, {
+    ...start,
+    ...reminder.dueDate === was.dueDate && { dueDate },
+    ...reminder.dueOdometerKm === was.dueOdometerKm && dueOdometerKm !== null && { dueOdometerKm },
+  });
+}
+
 export function snoozeReminder(tx: Transaction, id: string): Promise<Reminder> {
   return tx.update('reminders', id, { snoozedUntil: toMoment(alertTimeOn(daysAfter(toDay(new Date()), 7))) });
 }

@@ -21,7 +21,8 @@ export function FollowUpFields({ form, logbook, saved }: RecordProps<Maintenance
   const { t } = useTranslation();
   const format = useFormat();
   const values = useFormValue(form, all => all);
-  const { completes, next } = followUpOf(logbook, readService(values, saved, format.units), format);
+  const { completes, doubtful, next } = followUpOf(logbook, readService(values, saved, format.units), format);
+  const complete = doubtful ? 'completeAnyway' : 'complete';
   const reminding = values.remind && next !== null;
 
   // Prefilled when switched on and for each new item, never over what the user has typed since.
@@ -32,8 +33,8 @@ export function FollowUpFields({ form, logbook, saved }: RecordProps<Maintenance
     return null;
   return (
     <View className="rounded-xl border border-line px-3">
-      {completes && <ToggleField form={form} name="complete" label={t('maintenance.complete', { title: completes.title })} />}
-      {completes && !next && values.complete && <Detail className="pb-3">{t('maintenance.nextIn', { interval: describeInterval(completes, format) })}</Detail>}
+      {completes && <ToggleField form={form} name={complete} label={t('maintenance.complete', { title: completes.title })} />}
+      {completes && !next && values[complete] && <Detail className="pb-3">{t('maintenance.nextIn', { interval: describeInterval(completes, format) })}</Detail>}
       {next && <ToggleField form={form} name="remind" label={t('maintenance.remind')} />}
       {reminding && <View className="pb-3"><IntervalFields form={form} /></View>}
     </View>
