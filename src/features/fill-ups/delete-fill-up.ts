@@ -7,8 +7,10 @@ import { placeOf } from './odometer-order';
 
 /** False if the user thinks better of it. */
 export async function askToDeleteFillUp(repository: Repository, fillUp: FillUp): Promise<boolean> {
-  const { next } = placeOf((await repository.logbook(fillUp.carId))?.fillUps ?? [], fillUp.date, fillUp);
-  const offersGap = next !== undefined && !next.missedPrevious;
+  const { previous, next } = placeOf((await repository.logbook(fillUp.carId))?.fillUps ?? [], fillUp.date, fillUp);
+  // The gap that it followed is still there without it.
+  const inheritsGap = previous !== undefined && fillUp.missedPrevious;
+  const offersGap = next !== undefined && !next.missedPrevious && !inheritsGap;
   const plain = { value: 'plain', label: t('common.delete'), danger: true };
   const choice = await ask({
     title: t('fillUps.deleteTitle'),
@@ -17,6 +19,6 @@ export async function askToDeleteFillUp(repository: Repository, fillUp: FillUp):
       : [plain],
   });
   if (choice !== null)
-    await deleteFillUp(repository, fillUp, choice === 'gap' ? next : undefined);
+    await deleteFillUp(repository, fillUp, choice === 'gap' || inheritsGap ? next : undefined);
   return choice !== null;
 }

@@ -12,12 +12,12 @@ type SaveOptions = {
   saved: FillUp | null;
   /** Drop the car's starting odometer, so that cost per km counts from its first fill-up. */
   startHere?: boolean;
-  /** This is the fill-up that the next one had marked as missed. */
-  closesGap?: boolean;
+  /** Whether the next fill-up is now to be marked as following a missed one. Left out, its mark stays. */
+  gapAfter?: boolean;
 };
 
 /** Returns the tank that the fill-up closes, if it closes one. */
-export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, startHere, closesGap }: SaveOptions, format: Format): Promise<Tank | undefined> {
+export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, startHere, gapAfter }: SaveOptions, format: Format): Promise<Tank | undefined> {
   return repository.transaction(async (tx) => {
     const logbook = await tx.logbook(fillUp.carId);
     if (!logbook)
@@ -30,8 +30,8 @@ export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, star
     await (saved ? tx.update('fillUps', saved.id, fillUp) : tx.insert('fillUps', fillUp));
     if (startHere)
       await tx.update('cars', fillUp.carId, { initialOdometerKm: null });
-    if (closesGap && place.next)
-      await tx.update('fillUps', place.next.id, { missedPrevious: false });
+    if (gapAfter !== undefined && place.next)
+      await tx.update('fillUps', place.next.id, { missedPrevious: gapAfter });
     return consumptionOf((await tx.logbook(fillUp.carId))!.fillUps).tanks.findLast(tank => tank.fillUp.id === fillUp.id);
   });
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { toMoment } from '@/lib/dates';
 import { field, fill, launchApp, pickDate, restartApp, save, see, seeFigure, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
@@ -46,7 +47,7 @@ it('checks 3 to 6: two fill-ups, a refused one and a wash', async () => {
 it('keeps the form open when the write fails, and saves a double tap once', async () => {
   const repository = await open();
   await tap('Fill-up');
-  jest.spyOn(phone.databases.get('tankful.db'), 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  jest.spyOn(phone.databases.get('tankful.db'), 'execAsync').mockRejectedValueOnce(new Error('database or disk is full'));
   await save({ Odometer: '11000', Litres: '40', Total: '320' });
   await see(/^The storage is full/);
   expect(await field('Odometer')).toHaveDisplayValue('11000');
@@ -55,6 +56,15 @@ it('keeps the form open when the write fails, and saves a double tap once', asyn
   fireEvent.press(button);
   await see('Saved · 8.0 L/100km');
   expect(await repository.list('fillUps')).toHaveLength(3);
+});
+
+it('repeats above Save, and announces, the error of a field that kept the focus', async () => {
+  await open();
+  await tap('Fill-up');
+  TextInput.prototype.isFocused.mockReturnValueOnce(true);
+  await save({ Odometer: '10400', Litres: '40', Total: '320' });
+  expect(await screen.findAllByText(/^Must be above/)).toHaveLength(2);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^Must be above/));
 });
 
 it('changes only the note when only the note is edited, in other units too', async () => {
@@ -113,4 +123,20 @@ it('offers to mark the gap that a deletion leaves, and to clear it when it is fi
   await save({ Odometer: '10500', Litres: '40', Total: '320' });
   await tap('Yes, clear the mark');
   expect((await repository.list('fillUps')).map(fillUp => fillUp.missedPrevious)).toEqual([false, false, false]);
+});
+
+it('offers to mark the gap after an old receipt, and keeps a gap whose mark is deleted', async () => {
+  const repository = await open([50000, 50100, 50600].map((km, index) => aFillUp(km, 40, { date: `2025-03-${index + 1}0T12:00:00Z` })), null);
+  const marks = async () => (await repository.logbook('car')).fillUps.map(fillUp => fillUp.missedPrevious);
+  await tap('Fill-up');
+  await pickDate('Date', new Date(2024, 2, 20));
+  await fill({ Odometer: '45000', Litres: '40', Total: '320' });
+  await tap('Fill-ups are missing after this one', 'switch');
+  await save();
+  expect(await marks()).toEqual([false, true, false, false]);
+  await tap(/50,000 km/);
+  await tap('Delete');
+  await tap('Delete');
+  expect(await marks()).toEqual([false, true, false]);
+  await see('8.0 L/100km');
 });

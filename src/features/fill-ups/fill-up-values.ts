@@ -19,6 +19,8 @@ export type FillUpValues = TypedAmounts & {
   note: string;
   /** The user took the offer to count cost per km from this fill-up. */
   startHere: boolean;
+  /** The user took the offer to mark the next fill-up as following a missed one. */
+  missedNext: boolean;
 };
 
 export function fillUpValues(saved: FillUp | null, date: Moment, units: Units): FillUpValues {
@@ -34,6 +36,7 @@ export function fillUpValues(saved: FillUp | null, date: Moment, units: Units): 
     missedPrevious: saved?.missedPrevious ?? false,
     note: saved?.note ?? '',
     startHere: false,
+    missedNext: false,
   };
 }
 

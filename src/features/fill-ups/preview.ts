@@ -16,7 +16,7 @@ import { readAmounts } from './typed-amounts';
 const LONG_GAP_KM = 2000;
 
 /** Something that looks like a slip. None of them blocks a save. */
-export type Doubt = 'farFromStart' | 'longGap' | 'lowTank' | 'highTank';
+export type Doubt = 'farFromStart' | 'longGap' | 'longGapAfter' | 'lowTank' | 'highTank';
 
 /** What the form knows while it is being typed in. */
 export type Preview = { place: Place; odometerKm: number | null; amounts: AmountsReading; sinceKm: number | null; litresPer100Km: number | null; doubt: Doubt | null };
@@ -32,10 +32,12 @@ function openStretch(fillUps: readonly FillUp[], place: Place, saved: FillUp | n
 }
 
 function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, odometerKm, sinceKm, litresPer100Km }: Omit<Preview, 'doubt'>): Doubt | null {
-  if (!place.previous)
-    return (odometerKm ?? 0) - (car.initialOdometerKm ?? Infinity) > LONG_GAP_KM ? 'farFromStart' : null;
+  if (!place.previous && (odometerKm ?? 0) - (car.initialOdometerKm ?? Infinity) > LONG_GAP_KM)
+    return 'farFromStart';
   if (!values.missedPrevious && (sinceKm ?? 0) > LONG_GAP_KM)
     return 'longGap';
+  if (place.next && !place.next.missedPrevious && place.next.odometerKm - (odometerKm ?? Infinity) > LONG_GAP_KM)
+    return 'longGapAfter';
   const { tanks } = consumptionOf(fillUps);
   if (litresPer100Km === null || tanks.length === 0)
     return null;

@@ -59,7 +59,8 @@ export async function submitFillUp(repository: Repository, { logbook, saved, for
   if (closesGap === null)
     return false;
 
-  const tank = await saveFillUp(repository, fillUp, { saved, closesGap, startHere: values.startHere && doubt === 'farFromStart' }, format);
+  const opensGap = values.missedNext && doubt === 'longGapAfter';
+  const tank = await saveFillUp(repository, fillUp, { saved, gapAfter: closesGap || opensGap ? opensGap : undefined, startHere: values.startHere && doubt === 'farFromStart' }, format);
   toast(tank ? t('fillUps.savedWith', { consumption: format.consumption(tank.litresPer100Km) }) : t('common.saved'));
   return true;
 }

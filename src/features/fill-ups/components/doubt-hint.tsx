@@ -8,14 +8,17 @@ import { ToggleField } from '@/components/form/choice-fields';
 import { Chip } from '@/components/ui/chip';
 import { Detail } from '@/components/ui/text';
 
+/** The fixes that change another record, and so have no field of their own in the form. */
+const OFFERS = { farFromStart: 'startHere', longGapAfter: 'missedNext' } as const;
+
 /** Says what looks off, with the one tap that would explain it. */
 export function DoubtHint({ form, doubt }: { form: RecordForm<FillUpValues>; doubt: Doubt }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="rounded-lg bg-due/10 px-3 pt-2">
       <Detail color="due">{t(`fillUps.doubts.${doubt}`)}</Detail>
-      {doubt === 'farFromStart'
-        ? <ToggleField form={form} name="startHere" label={t('fillUps.startHere')} />
+      {doubt === 'farFromStart' || doubt === 'longGapAfter'
+        ? <ToggleField form={form} name={OFFERS[doubt]} label={t(`fillUps.${OFFERS[doubt]}`)} />
         : (
             <View className="flex-row flex-wrap gap-x-2">
               <Chip label={t('fillUps.fixMissed')} onPress={() => form.set('missedPrevious', true)} />
