@@ -9,5 +9,5 @@ type StoredPhotoProps = { path: string; label: string; fit?: ImageProps['content
 /** Fills its parent with a photo from the app's storage. */
 export function StoredPhoto({ path, label, fit = 'cover' }: StoredPhotoProps): ReactNode {
   const { data: uri } = useQuery({ queryKey: ['file', path], queryFn: () => fileUri(path) });
-  return uri ? <Image source={{ uri }} accessibilityLabel={label} contentFit={fit} cachePolicy="memory" style={{ width: '100%', height: '100%' }} /> : null;
+  return uri ? <Image source={{ uri }} accessible accessibilityLabel={label} contentFit={fit} cachePolicy="memory" style={{ width: '100%', height: '100%' }} /> : null;
 }

@@ -10,7 +10,8 @@ export class InputError extends UserError {
   }
 }
 
-const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|n.t enough space|out of space|quota/i;
+/** iOS words a file error in the phone's language. */
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|n.t enough space|out of space|quota|空间不足|没有足够.{0,4}空间|已满/i;
 
 export function isDiskFull(error: unknown): boolean {
   return DISK_FULL.test(String(error));

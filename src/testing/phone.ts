@@ -9,6 +9,7 @@ function fresh() {
     /** What the photo picker returns next: `{ width, height }` each. */
     photos: [],
     resizes: [],
+    roomForPhotos: true,
     /** What the document picker returns next: `{ name, bytes }` each. */
     documents: [],
     /** What went to the share sheet: `{ name, bytes }` each. */

@@ -25,8 +25,8 @@ type FormScreenProps<V> = {
   children: ReactNode;
 };
 
-/** Room under the focused field for its error or hint. */
-const FIELD_FOOT = 48;
+/** Room under the caret for the rest of its field and two lines of error or hint. */
+const FIELD_FOOT = 64;
 
 function SaveBar<V>({ form, onSave, saveLabel }: Pick<FormScreenProps<V>, 'form' | 'onSave' | 'saveLabel'>): ReactNode {
   const { t } = useTranslation();

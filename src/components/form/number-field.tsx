@@ -4,6 +4,7 @@ import type { NumberEntry } from '@/lib/number-entry';
 import type { Measure } from '@/lib/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { readNumber, readsBothWays } from '@/lib/numbers';
 import { FieldFrame } from './field-frame';
 import { FormInput } from './form-input';
@@ -37,6 +38,8 @@ export function NumberField<V>({ label, measure, unit, hint, derived, className,
         placeholder={derived ?? props.placeholder}
         className={derived && 'border-dashed bg-card'}
         inputMode={measure.decimals[1] === 0 ? 'numeric' : 'decimal'}
+        // On iOS a return key would add a toolbar of its own to a number pad.
+        enterKeyHint={Platform.OS === 'ios' ? undefined : 'next'}
         // Only a value that the app filled in. The selection comes a moment after the focus, and would swallow a quick first digit.
         selectTextOnFocus={value.kept !== undefined || derived !== undefined}
         onLeave={() => setCleared(false)}

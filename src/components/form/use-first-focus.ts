@@ -14,8 +14,11 @@ export function useFirstFocus<V>(form: RecordForm<V>, name: (keyof V & string) |
     if (Platform.OS !== 'android')
       form.focus(name);
     return navigation.addListener('transitionEnd', ({ data }) => {
-      if (!data.closing && form.status.getState().focused === null)
-        form.focus(name);
+      if (data.closing || form.status.getState().focused !== null)
+        return;
+      // React Native counts a refused focus as taken, and would skip the second.
+      form.fields.get(name)?.blur();
+      form.focus(name);
     });
   }, [form, name, navigation]);
 }

@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand';
 import type { Repository } from '@/lib/database/repository';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand';
 import { getRepository } from '@/lib/database/connection';
 import { tickSaved } from '@/lib/device/haptics';
@@ -57,9 +58,12 @@ function createRecordForm<V>(api: AnyFormApi): RecordForm<V> {
     const firstShown = [...fields.keys()].find(name => name in messages);
     api.setErrorMap({ onSubmit: { fields: messages } });
     const input = firstShown === undefined ? null : fields.get(firstShown);
-    // Focus scrolls a field's error into view. Any other error goes above Save, where it cannot be missed.
+    // Taking the focus scrolls a field's error into view. A field that has it already may be scrolled
+    // away, so its error, like any other, goes above Save too, where it cannot be missed.
+    const scrolls = input && !input.isFocused();
     input?.focus();
-    status.setState({ phase: 'editing', failure: input ? null : describeError(error) });
+    status.setState({ phase: 'editing', failure: scrolls ? null : describeError(error) });
+    AccessibilityInfo.announceForAccessibility(describeError(error));
   }
 
   async function run(action: FormAction<V>): Promise<void> {

@@ -28,7 +28,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
   }, [answer]);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} className="absolute inset-0" onAccessibilityEscape={() => answer(null)}>
+    <View role="dialog" aria-modal aria-label={title} collapsable={false} className="absolute inset-0" onAccessibilityEscape={() => answer(null)}>
       <Pressable accessible={false} tabIndex={-1} className="absolute inset-0 bg-black/50" onPress={() => answer(null)} />
       <BottomSheet
         enablePanDownToClose

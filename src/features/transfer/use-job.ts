@@ -1,6 +1,7 @@
 import type { Progress } from './backup/write-backup';
 import type { Repository } from '@/lib/database/repository';
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { getRepository } from '@/lib/database/connection';
 import { describeError } from '@/lib/errors';
 
@@ -35,6 +36,8 @@ export function useJob(): Job {
     const failure = await getRepository().then(repository => work(repository, progress)).then(() => null, describeError);
     runningRef.current = false;
     setState({ share: null, failure });
+    if (failure !== null)
+      AccessibilityInfo.announceForAccessibility(failure);
   }
 
   return { ...state, run: work => void run(work) };

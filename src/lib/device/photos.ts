@@ -3,7 +3,7 @@ import type { PhotoFolder } from './file-paths';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { adoptFile, discardTemporary } from './files';
+import { adoptFile, deleteFile, discardTemporary, readFile } from './files';
 
 const LONG_EDGE = 1600;
 
@@ -27,6 +27,15 @@ export async function interruptedPhotos(): Promise<string[]> {
   return result && 'assets' in result ? urisOf(result) : [];
 }
 
+/** Android's encoder does not report a write that ran out of room. Such a file lacks the marker that ends a JPEG. */
+async function refuseCutOff(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  if (bytes?.[bytes.length - 2] === 0xFF && bytes.at(-1) === 0xD9)
+    return;
+  await deleteFile(path);
+  throw new Error('ENOSPC: the photo was cut off');
+}
+
 /** Stores a picked photo and returns its path. Small ones are re-encoded too, which drops their location data. */
 export async function keepPhoto(folder: PhotoFolder, uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -39,7 +48,9 @@ export async function keepPhoto(folder: PhotoFolder, uri: string): Promise<strin
       image = await context.resize(width >= height ? { width: LONG_EDGE } : { height: LONG_EDGE }).renderAsync();
       original.release();
     }
-    return await adoptFile(folder, (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
+    const path = await adoptFile(folder, (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
+    await refuseCutOff(path);
+    return path;
   }
   finally {
     image.release();

@@ -1,17 +1,17 @@
-// A stand-in photo is a file that holds its own size as JSON.
+// A stand-in photo is a file that holds its own size as JSON. Once encoded it ends as a JPEG does, if there is room.
 
-function mockPhotoFile(size) {
+function mockPhotoFile(size, end = []) {
   const { File, Paths } = require('expo-file-system');
   const mark = require('node:crypto').randomUUID();
   const file = new File(Paths.cache, `${mark}.jpg`);
   file.create();
-  file.write(JSON.stringify({ ...size, mark }));
+  file.write(Uint8Array.from([...require('node:buffer').Buffer.from(JSON.stringify({ ...size, mark })), ...end]));
   return { uri: file.uri };
 }
 
 jest.mock('expo-image-picker', () => {
   const { phone } = require('../phone');
-  const pick = async () => ({ canceled: phone.photos.length === 0, assets: phone.photos.length === 0 ? null : phone.photos.splice(0).map(mockPhotoFile) });
+  const pick = async () => ({ canceled: phone.photos.length === 0, assets: phone.photos.length === 0 ? null : phone.photos.splice(0).map(size => mockPhotoFile(size)) });
   return {
     launchCameraAsync: pick,
     launchImageLibraryAsync: pick,
@@ -32,7 +32,7 @@ jest.mock('expo-image-manipulator', () => ({
           [width, height] = [width * scale, height * scale];
           return context;
         },
-        renderAsync: async () => ({ width, height, saveAsync: async ({ format }) => mockPhotoFile({ width, height, format }), release() {} }),
+        renderAsync: async () => ({ width, height, saveAsync: async ({ format }) => mockPhotoFile({ width, height, format }, require('../phone').phone.roomForPhotos ? [0xFF, 0xD9] : []), release() {} }),
         release() {},
       };
       return context;

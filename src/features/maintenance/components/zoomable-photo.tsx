@@ -20,6 +20,7 @@ export function ZoomablePhoto({ path, label, zoom, onZoom, onPage }: ZoomablePho
   const { width, height } = useWindowDimensions();
   const pinched = useSharedValue(1);
   const shift = useSharedValue({ x: 0, y: 0 });
+  const grabbed = useSharedValue({ x: 0, y: 0 });
   const style = useAnimatedStyle(() => {
     const { x, y } = zoom > 1 ? shift.get() : { x: 0, y: 0 };
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom * pinched.get() }] };
@@ -33,7 +34,9 @@ export function ZoomablePhoto({ path, label, zoom, onZoom, onPage }: ZoomablePho
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .onChange(event => shift.set({ x: within(shift.get().x + event.changeX, width), y: within(shift.get().y + event.changeY, height) }))
+    // From where the drag began: on a phone, `get` may not yet show the last `set`.
+    .onBegin(() => grabbed.set(shift.get()))
+    .onUpdate(event => shift.set({ x: within(grabbed.get().x + event.translationX, width), y: within(grabbed.get().y + event.translationY, height) }))
     .onEnd((event, completed) => {
       if (completed && zoom === 1 && Math.abs(event.translationX) > PAGE_SWIPE)
         onPage(event.translationX < 0 ? 1 : -1);
