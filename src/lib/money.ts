@@ -5,6 +5,8 @@ export type Cents = number;
 
 /** Rounds half up in decimal, where `toFixed` and `Math.round` would turn 1.005 into 1.00. */
 export function roundMoney(amount: number | Big): number {
+  if (typeof amount === 'number' && toCents(amount) / 100 === amount)
+    return amount;
   return new Big(amount).round(2, Big.roundHalfUp).toNumber();
 }
 

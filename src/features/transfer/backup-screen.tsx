@@ -21,7 +21,7 @@ export function BackupScreen(): ReactNode {
     <Screen title={t('settings.backUp')}>
       <ScreenBody>
         <Text color="muted">{t('transfer.backupHint')}</Text>
-        <Button glyph={Share} label={t('transfer.backUp')} disabled={job.share !== null} onPress={backUp} />
+        <Button glyph={Share} label={t('transfer.backUp')} disabled={job.busy} onPress={backUp} />
         <JobStatus job={job} />
         {missing > 0 && <Text role="alert" color="due">{t('transfer.photosLeftOut', { count: missing })}</Text>}
       </ScreenBody>

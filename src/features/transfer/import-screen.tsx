@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import type { Backup } from './backup/open-backup';
 import type { Line } from './components/summary-card';
-import type { Opened } from './open-files';
-import type { Logbook } from '@/lib/database/logbook';
+import type { ImportDraft } from './plain-csv/draft';
 import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
@@ -16,9 +16,10 @@ import { JobStatus } from './components/job-status';
 import { PlainImport } from './components/plain-import';
 import { SummaryCard } from './components/summary-card';
 import { openFiles } from './open-files';
+import { draftImport } from './plain-csv/draft';
 import { useJob } from './use-job';
 
-type Step = { kind: 'start' } | (Opened & { firstTarget: Logbook | null }) | { kind: 'done'; summary: () => Line[] };
+type Step = { kind: 'start' } | { kind: 'backup'; backup: Backup } | { kind: 'plain'; draft: ImportDraft } | { kind: 'done'; summary: () => Line[] };
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,14 +27,15 @@ export function ImportScreen(): ReactNode {
   const [step, setStep] = useState<Step>({ kind: 'start' });
   const onDone = (summary: () => Line[]): void => setStep({ kind: 'done', summary });
 
-  const pick = (): void => job.run(async (repository) => {
+  const pick = (): void => job.run(async (repository, progress) => {
     const sources = await pickFiles();
     if (sources.length === 0)
       return;
     setStep({ kind: 'start' });
-    const opened = await openFiles(sources);
+    await progress(0);
+    const opened = await openFiles(sources, progress);
     const [car] = await repository.list('cars', { archived: false });
-    setStep({ ...opened, firstTarget: car && opened.kind === 'plain' ? await repository.logbook(car.id) : null });
+    setStep(opened.kind === 'backup' ? opened : { kind: 'plain', draft: await draftImport(repository, { files: opened, carId: car?.id ?? '', answers: {} }, progress) });
   });
 
   return (
@@ -42,10 +44,10 @@ export function ImportScreen(): ReactNode {
         <JobStatus job={job} />
         {step.kind === 'start' && <Text color="muted">{t('transfer.importHint')}</Text>}
         {step.kind === 'backup' && <BackupImport backup={step.backup} job={job} onDone={onDone} />}
-        {step.kind === 'plain' && <PlainImport files={step} firstTarget={step.firstTarget} job={job} onDone={onDone} />}
+        {step.kind === 'plain' && <PlainImport draft={step.draft} onDraft={draft => setStep({ kind: 'plain', draft })} job={job} onDone={onDone} />}
         {step.kind === 'done' && <SummaryCard title={t('transfer.imported')} lines={step.summary()} />}
         {step.kind === 'done' && <Button label={t('common.toGarage')} onPress={() => router.dismissTo(routes.garage)} />}
-        <Button variant={step.kind === 'start' ? 'primary' : 'plain'} glyph={FolderOpen} label={t(step.kind === 'start' ? 'transfer.choose' : 'transfer.chooseAnother')} disabled={job.share !== null} onPress={pick} />
+        <Button variant={step.kind === 'start' ? 'primary' : 'plain'} glyph={FolderOpen} label={t(step.kind === 'start' ? 'transfer.choose' : 'transfer.chooseAnother')} disabled={job.busy} onPress={pick} />
       </ScreenBody>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { Backup } from './backup/open-backup';
 import type { Sheet } from './plain-csv/find-sheet';
+import type { Progress } from './progress';
 import type { ZipEntry } from './zip/read-zip';
 import type { ByteSource } from '@/lib/device/byte-source';
 import { UserError } from '@/lib/errors';
@@ -15,14 +16,14 @@ import { isZip, listZip } from './zip/read-zip';
 /** `carNames` come from a cars file of our own export, by id. */
 export type PlainFiles = { sheets: Sheet[]; ignoredFiles: string[]; carNames: Map<string, string> };
 
-export type Opened = { kind: 'backup'; backup: Backup } | ({ kind: 'plain' } & PlainFiles);
+type Opened = { kind: 'backup'; backup: Backup } | ({ kind: 'plain' } & PlainFiles);
 
 function named(entries: readonly ZipEntry[], name: string): ZipEntry | undefined {
   return entries.find(({ path }) => path === name || path.endsWith(`/${name}`));
 }
 
 /** Judges picked files by their bytes: one backup, or any mix of CSVs and zips of CSVs. Nothing is written. */
-export async function openFiles(sources: readonly ByteSource[]): Promise<Opened> {
+export async function openFiles(sources: readonly ByteSource[], progress?: Progress): Promise<Opened> {
   const plain: PlainFiles = { sheets: [], ignoredFiles: [], carNames: new Map() };
   let firstRefusal: string | undefined;
 
@@ -50,7 +51,7 @@ export async function openFiles(sources: readonly ByteSource[]): Promise<Opened>
     if (manifest && sources.length > 1)
       throw new UserError(t('transfer.backupAlone', { file: source.name }));
     if (manifest)
-      return { kind: 'backup', backup: await openBackup(entries, manifest) };
+      return { kind: 'backup', backup: await openBackup(entries, manifest, progress) };
     if (named(entries, 'attachments.csv'))
       throw new UserError(t('transfer.missingFile', { file: MANIFEST }));
     for (const entry of entries) {

@@ -1,4 +1,4 @@
-import type { Progress } from './backup/write-backup';
+import type { Progress } from './progress';
 import type { Repository } from '@/lib/database/repository';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -9,7 +9,8 @@ import { describeError } from '@/lib/errors';
 const BREATH_MS = 100;
 
 export type Job = {
-  /** From 0 to 1 while the job runs, else null. */
+  busy: boolean;
+  /** From 0 to 1 once the job has run long enough to be worth showing, else null. */
   share: number | null;
   failure: string | null;
   run: (work: (repository: Repository, progress: Progress) => Promise<void>) => void;
@@ -17,7 +18,7 @@ export type Job = {
 
 /** Runs one long export or import at a time. */
 export function useJob(): Job {
-  const [state, setState] = useState<Omit<Job, 'run'>>({ share: null, failure: null });
+  const [state, setState] = useState<Omit<Job, 'run'>>({ busy: false, share: null, failure: null });
   const runningRef = useRef(false);
 
   async function run(work: Parameters<Job['run']>[0]): Promise<void> {
@@ -28,14 +29,14 @@ export function useJob(): Job {
     const progress: Progress = async (share) => {
       if (Date.now() - drawnAt < BREATH_MS)
         return;
-      setState({ share, failure: null });
+      setState({ busy: true, share, failure: null });
       await new Promise(resolve => setTimeout(resolve));
       drawnAt = Date.now();
     };
-    setState({ share: 0, failure: null });
+    setState({ busy: true, share: null, failure: null });
     const failure = await getRepository().then(repository => work(repository, progress)).then(() => null, describeError);
     runningRef.current = false;
-    setState({ share: null, failure });
+    setState({ busy: false, share: null, failure });
     if (failure !== null)
       AccessibilityInfo.announceForAccessibility(failure);
   }

@@ -1,7 +1,9 @@
+import type { Progress } from '../progress';
 import type { ZipEntry } from '../zip/read-zip';
 import type { Tables } from './tables';
 import type { Moment } from '@/lib/dates';
 import type { Table } from '@/lib/records/tables';
+import { sum } from 'es-toolkit/math';
 import * as z from 'zod/mini';
 import { SCHEMA_VERSION } from '@/lib/database/migrations';
 import { UserError } from '@/lib/errors';
@@ -9,6 +11,7 @@ import { t } from '@/lib/i18n';
 import { moment } from '@/lib/records/fields';
 import { decodeText } from '../csv/read-csv';
 import { checkLimit } from '../limits';
+import { stageOf } from '../progress';
 import { rowError } from '../row-errors';
 import { readIntact } from '../zip/read-entry';
 import { damaged } from '../zip/read-zip';
@@ -62,18 +65,19 @@ function checkReferences({ tables, entries, errorAt }: Backup): void {
 }
 
 /** `manifest` may lie in a wrapper folder, as it does once a backup has been unpacked and zipped again. */
-export async function openBackup(all: readonly ZipEntry[], manifest: ZipEntry): Promise<Backup> {
+export async function openBackup(all: readonly ZipEntry[], manifest: ZipEntry, progress?: Progress): Promise<Backup> {
   const root = manifest.path.slice(0, -MANIFEST.length);
   const entries = new Map(all.filter(entry => entry.path.startsWith(root)).map(entry => [entry.path.slice(root.length), entry]));
   const { exportedAt, counts } = await readManifest(manifest);
 
   const rowNumbers = new Map<object, number>();
+  const shareAt = (rows: number): number => rows / Math.max(1, sum(Object.values(counts)));
   const tables = await collectTables((table) => {
     const file = `${nameOf(table)}.csv`;
     const entry = entries.get(file);
     if (!entry)
       throw new UserError(t('transfer.missingFile', { file }));
-    return readTable(table, entry, counts[nameOf(table)], rowNumbers);
+    return readTable(table, entry, counts[nameOf(table)], rowNumbers, stageOf(progress, shareAt(rowNumbers.size), shareAt(rowNumbers.size + (counts[nameOf(table)] ?? 0))));
   });
 
   const backup: Backup = { exportedAt, tables, entries, errorAt: (table, row, problem) => rowError(nameOf(table), rowNumbers.get(row)!, problem) };

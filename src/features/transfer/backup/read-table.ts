@@ -1,9 +1,11 @@
+import type { Progress } from '../progress';
 import type { ZipEntry } from '../zip/read-zip';
 import type { Column, Draft, Row, Table } from '@/lib/records/tables';
 import { t } from '@/lib/i18n';
 import { parseRow } from '@/lib/records/tables';
 import { decodeText, isBlank, readAllRows } from '../csv/read-csv';
 import { unguardText } from '../csv/text-cells';
+import { mapInSteps } from '../progress';
 import { inRow, rowError } from '../row-errors';
 import { readEntry } from '../zip/read-entry';
 import { damaged } from '../zip/read-zip';
@@ -25,7 +27,7 @@ function valueOf(cell: string, kind: Column['kind']): unknown {
  * Reads one CSV of a backup, and notes each row's number in `rowNumbers`. A damaged one is read
  * all the same, to name its first bad row; the checksum is blamed only if every row reads.
  */
-export async function readTable<T extends Table>(table: T, entry: ZipEntry, expected: number | undefined, rowNumbers: Map<object, number>): Promise<Row<T>[]> {
+export async function readTable<T extends Table>(table: T, entry: ZipEntry, expected: number | undefined, rowNumbers: Map<object, number>, progress?: Progress): Promise<Row<T>[]> {
   const file = nameOf(table);
   const { bytes, intact } = await readEntry(entry, 'csvBytes');
   const text = intact ? decodeText(bytes, entry.path) : new TextDecoder().decode(bytes);
@@ -40,10 +42,9 @@ export async function readTable<T extends Table>(table: T, entry: ZipEntry, expe
 
   const rows: Row<T>[] = [];
   const ids = new Set<string>();
-  for (let index = 1; index < lines.length; index++) {
-    const cells = lines[index]!;
-    if (isBlank(cells))
-      continue;
+  await mapInSteps(lines, (cells, index) => {
+    if (index === 0 || isBlank(cells))
+      return;
     if (index === brokenAt || cells.length !== header.length)
       throw rowError(file, index + 1, t(index === brokenAt ? 'transfer.brokenQuote' : 'transfer.wrongWidth'));
     const draft: Record<string, unknown> = {};
@@ -54,7 +55,7 @@ export async function readTable<T extends Table>(table: T, entry: ZipEntry, expe
       throw rowError(file, index + 1, t('transfer.repeatedId'));
     rowNumbers.set(row, index + 1);
     rows.push(row);
-  }
+  }, progress);
 
   if (expected !== undefined && rows.length !== expected)
     throw rowError(file, Math.min(rows.length, expected) + 2, t('transfer.wrongCount', { found: rows.length, expected }));

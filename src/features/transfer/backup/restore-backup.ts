@@ -1,6 +1,6 @@
+import type { Progress } from '../progress';
 import type { Backup } from './open-backup';
 import type { Tables } from './tables';
-import type { Progress } from './write-backup';
 import type { Repository } from '@/lib/database/repository';
 import type { Reader, Transaction } from '@/lib/database/store';
 import type { PhotoFolder } from '@/lib/device/file-paths';

@@ -1,3 +1,4 @@
+import type { Progress } from '../progress';
 import type { Write } from '../zip/write-zip';
 import type { Repository } from '@/lib/database/repository';
 import { SCHEMA_VERSION } from '@/lib/database/migrations';
@@ -6,9 +7,6 @@ import { TABLES } from '@/lib/records/tables';
 import { checkLimit } from '../limits';
 import { startZip } from '../zip/write-zip';
 import { EXPORTED, MANIFEST, nameOf, photosIn, readTables, tableToCsv, withPhotoPaths } from './tables';
-
-/** Told how far a job has come, from 0 to 1. The job waits for it, which gives a screen time to draw. */
-export type Progress = (share: number) => Promise<void> | void;
 
 export async function writeCsvSet(repository: Repository, write: Write): Promise<void> {
   const tables = await repository.transaction(readTables);

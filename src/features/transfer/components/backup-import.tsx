@@ -54,7 +54,7 @@ export function BackupImport({ backup, job, onDone }: ImportStepProps & { backup
       <SummaryCard title={t('transfer.backupOf', { day: format.fullDay(backup.exportedAt) })} lines={contentsOf(backup.tables)} />
       {(['merge', 'replace'] as const).map(mode => (
         <View key={mode} className="gap-2">
-          <Button variant={mode === 'merge' ? 'primary' : 'danger'} label={t(`transfer.${mode}`)} disabled={job.share !== null} onPress={() => restore(mode)} />
+          <Button variant={mode === 'merge' ? 'primary' : 'danger'} label={t(`transfer.${mode}`)} disabled={job.busy} onPress={() => restore(mode)} />
           <Detail>{t(`transfer.${mode}Hint`)}</Detail>
         </View>
       ))}

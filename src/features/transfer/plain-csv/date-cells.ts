@@ -56,7 +56,7 @@ export function readDateCell(cell: string): DateCell | null {
   const match = TIME.exec(text);
   const clock = match ? readTime(match) : {};
   const day = readDay(match ? text.slice(0, match.index).replace(/[\s,]$/, '') : text);
-  return day && clock && { ...day, ...clock };
+  return day && clock && Object.assign(day, clock);
 }
 
 /** Null if there is no such day. */

@@ -11,7 +11,7 @@ import { planImport } from './plan-import';
 async function planOf(content, { answers = {}, stored = null, units = {} } = {}) {
   const files = await openFiles([sourceOfBytes('log.csv', typeof content === 'string' ? strToU8(content) : content)]);
   const settings = parseRow('settings', { schemaVersion: 1, ...units });
-  return { files, ...planImport(files, { logbook: stored && aLogbook({ fillUps: stored }), settings, answers, newId: randomUUID }) };
+  return { files, ...await planImport(files, { logbook: stored && aLogbook({ fillUps: stored }), settings, answers, newId: randomUUID }) };
 }
 
 async function rowsOf(content, options = {}) {
@@ -119,4 +119,14 @@ it('reads our own export, asks whose rows to take, and lists the other files', a
   expect([files.ignoredFiles, questions[0].options.map(option => option.label)]).toEqual([['cars.csv', 'maintenance.csv'], ['Golf', 'Van']]);
   const { id: _id, carId: _carId, createdAt: _createdAt, ...fields } = mine;
   expect(await rowsOf(zip, { answers: { car: 'car' }, units: { distanceUnit: 'mi', volumeUnit: 'gal' } })).toMatchObject([fields]);
+});
+
+it('reports rising progress while it reads a long file', async () => {
+  const lines = Array.from({ length: 2000 }, (_, index) => `2025-01-01,${1000 + index},40,320`);
+  const files = await openFiles([sourceOfBytes('log.csv', strToU8(HEAD + lines.join('\n')))]);
+  const shares = [];
+  const { plan } = await planImport(files, { logbook: null, settings: parseRow('settings', { schemaVersion: 1 }), answers: {}, newId: randomUUID }, share => void shares.push(share));
+  expect(plan.fillUps).toHaveLength(2000);
+  expect(shares).toEqual([...new Set(shares)].sort((a, b) => a - b));
+  expect(shares.at(-1)).toBeCloseTo(0.9);
 });

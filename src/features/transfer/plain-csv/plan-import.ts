@@ -1,4 +1,5 @@
 import type { PlainFiles } from '../open-files';
+import type { Progress } from '../progress';
 import type { Sheet, SheetRow } from './find-sheet';
 import type { Decide, Question } from './questions';
 import type { SheetUnits } from './sheet-units';
@@ -13,6 +14,7 @@ import { UserError } from '@/lib/errors';
 import { createFormat } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { parseRow } from '@/lib/records/tables';
+import { stageOf } from '../progress';
 import { fitIn } from './fit-in';
 import { readSheetFillUps } from './sheet-fill-ups';
 
@@ -50,14 +52,17 @@ function oneCar({ sheets, carNames }: PlainFiles, decide: Decide): { sheets: She
   return chosen === null ? null : { sheets: sheets.map(sheet => ({ ...sheet, rows: sheet.rows.filter(row => plain.get(carOf(sheet, row)) === plain.get(chosen)) })), name: nameOf(chosen) };
 }
 
-function makePlan(files: PlainFiles, { logbook, settings, newId }: ImportTarget, decide: Decide): ImportPlan | undefined {
+async function makePlan(files: PlainFiles, { logbook, settings, newId }: ImportTarget, decide: Decide, progress?: Progress): Promise<ImportPlan | undefined> {
   const chosen = oneCar(files, decide);
   if (!chosen)
     return;
   const [createdAt, format] = [now(), createFormat(settings)];
   const car = logbook?.car ?? parseRow('cars', { id: newId(), name: chosen.name.slice(0, 60) || t('plainCsv.newCarName'), fuelType: 'petrol', createdAt, updatedAt: createdAt });
-  const context = { settings, format, decide, newFields: () => ({ id: newId(), carId: car.id, createdAt }) };
-  const read = chosen.sheets.map(sheet => readSheetFillUps(sheet, chosen.sheets.length > 1 ? sheet.name : 'fillups', context));
+  const context = { settings, format, decide, newId, carId: car.id, createdAt };
+  const { length } = chosen.sheets;
+  const read = [];
+  for (const [index, sheet] of chosen.sheets.entries())
+    read.push(await readSheetFillUps(sheet, length > 1 ? sheet.name : 'fillups', context, stageOf(progress, index / length, (index + 1) / length)));
   if (!read.every(result => result !== null))
     return;
   const candidates = read.flatMap(result => result.candidates);
@@ -66,7 +71,7 @@ function makePlan(files: PlainFiles, { logbook, settings, newId }: ImportTarget,
 }
 
 /** Works out what importing plain CSVs would do, without writing. */
-export function planImport(files: PlainFiles, target: ImportTarget): Planning {
+export async function planImport(files: PlainFiles, target: ImportTarget, progress?: Progress): Promise<Planning> {
   const questions: Question[] = [];
   const decide: Decide = (id, prompt, options, fallback) => {
     const answer = options.find(option => option.value === target.answers[id])?.value ?? fallback ?? null;
@@ -74,7 +79,7 @@ export function planImport(files: PlainFiles, target: ImportTarget): Planning {
     return answer;
   };
   try {
-    return { questions, plan: makePlan(files, target, decide) };
+    return { questions, plan: await makePlan(files, target, decide, progress) };
   }
   catch (error) {
     if (!(error instanceof UserError))

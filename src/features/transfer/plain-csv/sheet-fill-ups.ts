@@ -1,3 +1,4 @@
+import type { Progress } from '../progress';
 import type { Role, VolumeUnit } from './columns';
 import type { Sheet } from './find-sheet';
 import type { Decide } from './questions';
@@ -16,6 +17,7 @@ import { parseRow } from '@/lib/records/tables';
 import { LITRES_PER, unitsOf } from '@/lib/units';
 import { isBlank } from '../csv/read-csv';
 import { unguardText } from '../csv/text-cells';
+import { mapInSteps, stageOf } from '../progress';
 import { badCell, inRow, rowError } from '../row-errors';
 import { dateOrderOf, dayIn, momentOn, readDateCell } from './date-cells';
 import { flagsReader } from './flag-cells';
@@ -25,18 +27,23 @@ import { unitsOfSheet } from './sheet-units';
 /** A fill-up with where it came from. `timed` is false if its row gave only a day. */
 export type Candidate = { fillUp: FillUp; timed: boolean; file: string; row: number };
 
-export type SheetContext = { settings: UnitChoice; format: Format; decide: Decide; newFields: () => Pick<FillUp, 'id' | 'carId' | 'createdAt'> };
+export type SheetContext = Pick<FillUp, 'carId' | 'createdAt'> & { settings: UnitChoice; format: Format; decide: Decide; newId: () => string };
+
+/** About how much of the work it is to read the dates, which comes first. */
+const DATES_SHARE = 0.2;
 
 /** With all three given, litres and total win. A price that agrees with them is kept as written. */
 function settle(given: Record<Amount, number | null>): Amounts & { derived: Amount | null } {
-  const amounts = { litres: given.litres ?? 0, unitPrice: given.unitPrice ?? 0, totalCost: roundMoney(given.totalCost ?? 0) };
+  const amounts = { litres: given.litres ?? 0, unitPrice: given.unitPrice ?? 0, totalCost: roundMoney(given.totalCost ?? 0), derived: null as Amount | null };
   // Some logs write 0 for a price they do not know.
   const [empty, alsoEmpty] = AMOUNTS.filter(name => given[name] === null || (name === 'unitPrice' && given[name] === 0));
   const bad = alsoEmpty ? (given.litres === null ? 'litres' : alsoEmpty) : AMOUNTS.find(name => name !== empty && amounts[name] === 0);
   if (bad)
     throw badCell(bad);
-  const derived = empty ?? (amountsAgree(amounts) ? null : 'unitPrice');
-  return derived ? { ...amounts, [derived]: deriveAmount(derived, amounts), derived } : { ...amounts, derived };
+  amounts.derived = empty ?? (amountsAgree(amounts) ? null : 'unitPrice');
+  if (amounts.derived)
+    amounts[amounts.derived] = deriveAmount(amounts.derived, amounts);
+  return amounts;
 }
 
 /** A bare "price" is whichever of unit price and total has no column of its own. */
@@ -48,17 +55,17 @@ function moneyRoles({ name, header, columns }: Sheet, decide: Decide): Record<'u
 }
 
 /** A sheet's rows as fill-ups, in stored units. Null while a question about it is open. `label` names it in messages. */
-export function readSheetFillUps(sheet: Sheet, label: string, { settings, format, decide, newFields }: SheetContext): { candidates: Candidate[]; units: SheetUnits } | null {
+export async function readSheetFillUps(sheet: Sheet, label: string, { settings, format, decide, newId, carId, createdAt }: SheetContext, progress: Progress): Promise<{ candidates: Candidate[]; units: SheetUnits } | null> {
   const { columns, header } = sheet;
   const cellOf = (cells: readonly string[], role: Role): string => (columns[role] && cells[columns[role].index]) ?? '';
   const overfull = sheet.rows.find(({ cells }) => cells.length > header.length && !isBlank(cells.slice(header.length)));
   if (overfull)
     throw rowError(label, overfull.number, t('plainCsv.tooManyCells'));
 
-  const rows = sheet.rows.map(({ number, cells }) => {
+  const rows = await mapInSteps(sheet.rows, ({ number, cells }) => {
     const [text, time] = [cellOf(cells, 'date').trim(), cellOf(cells, 'time').trim()];
     return { number, cells, text, date: readDateCell(time ? `${text.replace(/ 0?0:00(?::00)?$/, '')} ${time}` : text) };
-  });
+  }, stageOf(progress, 0, DATES_SHARE));
   const roles = moneyRoles(sheet, decide);
   const mark = decimalMarkOf(sheet, label, decide);
   const order = dateOrderOf(sheet.name, label, rows, format, decide);
@@ -82,7 +89,7 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
     return value && inCents ? new Big(value).div(100).toNumber() : value;
   }
 
-  const candidates = rows.map(({ number, cells, date }) => inRow(label, number, (): Candidate => {
+  const candidates = await mapInSteps(rows, ({ number, cells, date }) => inRow(label, number, (): Candidate => {
     const day = date && dayIn(date, order);
     if (!day)
       throw badCell('date');
@@ -93,9 +100,13 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
       unitPrice: price && price * priceScale,
       totalCost: numberIn(cells, roles.totalCost, 'totalCost'),
     });
+    const { isFull, missedPrevious } = readFlags(cells);
     const fillUp = parseRow('fillUps', {
-      ...newFields(),
-      ...readFlags(cells),
+      id: newId(),
+      carId,
+      createdAt,
+      isFull,
+      missedPrevious,
       date: momentOn(day, date),
       odometerKm: reading && distance.toStored(reading),
       litres: amounts.litres * litresPerUnit,
@@ -105,6 +116,6 @@ export function readSheetFillUps(sheet: Sheet, label: string, { settings, format
       note: trimmedOrNull(unguardText(cellOf(cells, 'note'))),
     });
     return { fillUp, timed: date.time !== undefined, file: label, row: number };
-  }));
+  }), stageOf(progress, DATES_SHARE, 1));
   return { candidates, units };
 }
