@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { formatISO } from 'date-fns/formatISO';
 
 /**
  * ISO 8601 with the offset it was entered at: `2026-03-01T07:30:00+08:00`.
@@ -14,8 +13,11 @@ export type Day = string;
 /** A wall-clock time, `HH:MM`. */
 export type Time = string;
 
+/** Asks for the time zone once. Hermes looks it up for every local getter, which makes `formatISO` several times slower. */
 export function toMoment(date: Date): Moment {
-  return formatISO(date);
+  const offsetMs = Math.round(date.getTimezoneOffset()) * -60_000;
+  const zone = offsetMs === 0 ? 'Z' : (offsetMs < 0 ? '-' : '+') + timeOf(new Date(Math.abs(offsetMs)).toISOString());
+  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 19) + zone;
 }
 
 export function now(): Moment {

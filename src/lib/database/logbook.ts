@@ -7,7 +7,7 @@ import type { Reminder } from '../records/reminder';
 import type { Row, Table } from '../records/tables';
 import type { Connection } from './sql';
 import { instantOf } from '../dates';
-import { selectRows } from './rows';
+import { selectTables } from './rows';
 
 /**
  * One car with its records, each dated list oldest first. It is read once and then patched by
@@ -83,16 +83,8 @@ export function patchLogbook(logbook: Logbook, table: Table, row: Row<Table>, de
   return table === 'maintenance' && deleted ? { ...next, reminders: next.reminders.map(unlink) } : next;
 }
 
-/** One query at a time: on Android, a statement being prepared can lose a race with the next one being registered. */
 export async function loadLogbook(connection: Connection, carId: string): Promise<Logbook | null> {
-  const [car] = await selectRows(connection, 'cars', { id: carId });
-  if (!car)
-    return null;
-  return {
-    car,
-    fillUps: sortRecords(await selectRows(connection, 'fillUps', { carId })),
-    maintenance: sortRecords(await selectRows(connection, 'maintenance', { carId })),
-    extras: sortRecords(await selectRows(connection, 'extras', { carId })),
-    reminders: await selectRows(connection, 'reminders', { carId }),
-  };
+  const own = { carId };
+  const { cars: [car], fillUps, maintenance, extras, reminders } = await selectTables(connection, { cars: { id: carId }, fillUps: own, maintenance: own, extras: own, reminders: own });
+  return car ? { car, fillUps: sortRecords(fillUps), maintenance: sortRecords(maintenance), extras: sortRecords(extras), reminders } : null;
 }

@@ -18,6 +18,7 @@ export type Repository = Reader & Writer & {
 /**
  * Every read and write takes its turn in one queue. SQLite's transactions belong to the
  * connection, so a query running beside one would join it and see, or lose, its work.
+ * Nor may one turn run two queries at once: on Android, preparing them can race.
  */
 export async function openRepository(connection: Connection, language: Language = 'en'): Promise<Repository> {
   await migrate(connection, language);

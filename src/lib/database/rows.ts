@@ -20,18 +20,33 @@ function fromJson(value: unknown, kind: Column['kind']): unknown {
   return kind === 'number' ? Number(value) : value === 1;
 }
 
-/** Rows whose columns equal those in `where`, in the order they were inserted. */
-export async function selectRows<T extends Table>(connection: Connection, table: T, where: Partial<Row<T>> = {}): Promise<Row<T>[]> {
-  const columns = columnsOf(table);
+function rowsAsJson(table: Table, where: object): string {
   const conditions = Object.keys(where).map(name => `${name} IS ?`).join(' AND ') || 'TRUE';
-  // Crossing from SQLite to JavaScript is paid by the cell, so the whole result crosses as one.
-  const sql = `SELECT json_group_array(json_array(${columns.map(asJson).join(',')})) AS json FROM (SELECT * FROM ${table} WHERE ${conditions} ORDER BY rowid)`;
-  const [found] = await connection.getAllAsync<{ json: string }>(sql, Object.values(where).map(toSql));
-  return (JSON.parse(found!.json) as unknown[][]).map((values) => {
+  return `SELECT json_group_array(json_array(${columnsOf(table).map(asJson).join(',')})) FROM (SELECT * FROM ${table} WHERE ${conditions} ORDER BY rowid)`;
+}
+
+function rowsFromJson(table: Table, json: string): object[] {
+  const columns = columnsOf(table);
+  return (JSON.parse(json) as unknown[][]).map((values) => {
     const row: Record<string, unknown> = {};
     columns.forEach(({ name, kind }, index) => row[name] = fromJson(values[index], kind));
-    return row as Row<T>;
+    return row;
   });
+}
+
+/**
+ * Of each table named, the rows whose columns equal those given, in the order they were inserted.
+ * Crossing from SQLite to JavaScript is paid by the statement and by the cell, so all is one statement and each table one cell.
+ */
+export async function selectTables<T extends Table>(connection: Connection, wanted: { [K in T]: Partial<Row<K>> }): Promise<{ [K in T]: Row<K>[] }> {
+  const parts = Object.entries(wanted) as [T, object][];
+  const sql = `SELECT ${parts.map(([table, where]) => `(${rowsAsJson(table, where)}) AS ${table}`).join(',')}`;
+  const [found] = await connection.getAllAsync<Record<T, string>>(sql, parts.flatMap(([, where]) => Object.values(where).map(toSql)));
+  return Object.fromEntries(parts.map(([table]) => [table, rowsFromJson(table, found![table])])) as { [K in T]: Row<K>[] };
+}
+
+export async function selectRows<T extends Table>(connection: Connection, table: T, where: Partial<Row<T>> = {}): Promise<Row<T>[]> {
+  return (await selectTables<T>(connection, { [table]: where } as { [K in T]: Partial<Row<K>> }))[table];
 }
 
 export async function insertRows<T extends Table>(connection: Connection, table: T, rows: readonly Row<T>[]): Promise<void> {
