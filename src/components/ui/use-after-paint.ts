@@ -1,13 +1,11 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 /** `value`, but only once the screen is in front and has drawn a frame with it. Null until the first time. */
 export function useAfterPaint<T>(value: T): T | null {
-  const focused = useIsFocused();
   const [painted, setPainted] = useState<T | null>(null);
-  useEffect(() => {
-    if (!focused)
-      return;
+  // An effect rather than `useIsFocused`, which would draw the screen again each time another covers it.
+  useFocusEffect(useCallback(() => {
     // Not a transition: FlashList changes its own state while it renders, so an abandoned render corrupts it.
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(() => timer = setTimeout(() => setPainted(value)));
@@ -15,6 +13,6 @@ export function useAfterPaint<T>(value: T): T | null {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [value, focused]);
+  }, [value]));
   return painted;
 }
