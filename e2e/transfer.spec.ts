@@ -2,12 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { chromiumOptions } from '../scripts/chromium';
 import { backupOf, sampleHistory } from '../scripts/sample-history';
 import { driver, expect, test } from './support/app';
-
-/** A backup's files, with each photo's path replaced by its bytes. */
-function contentsOf(zip) {
-  const files = unzipSync(zip);
-  return Object.keys(files).filter(name => name.endsWith('.csv')).map(name => strFromU8(files[name]).replace(/(?:photos|attachments)\/[\w-]+\.jpg/g, path => files[path].join()));
-}
+import { contentsOf } from './support/backup';
 
 async function backUp(page, app) {
   await page.goto('/transfer/backup');
@@ -58,7 +53,7 @@ test('check 10: a backup moves everything to a fresh install', async ({ page, ap
   await other.tap('Replace all');
   await other.tap('Go to the Garage');
   await other.see('¥0.90/km');
-  expect(contentsOf((await backUp(otherPage, other)).bytes)).toEqual(contentsOf(backup.bytes));
+  expect(contentsOf(await backUp(otherPage, other))).toEqual(contentsOf(backup));
 });
 
 test('check 11: a corrupted backup names the row and changes nothing', async ({ page, app }) => {
@@ -69,7 +64,7 @@ test('check 11: a corrupted backup names the row and changes nothing', async ({ 
   await page.goto('/transfer/import');
   await app.choose('Choose file', [{ name: 'bad.zip', bytes: zipSync(files) }]);
   await app.see('Row 3 of fillups: invalid odometer');
-  expect(contentsOf((await backUp(page, app)).bytes)).toEqual(contentsOf(backup.bytes));
+  expect(contentsOf(await backUp(page, app))).toEqual(contentsOf(backup));
 });
 
 test('check 12: a CSV export has a byte order mark and legible Chinese', async ({ page, app }) => {

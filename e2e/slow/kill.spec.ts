@@ -1,7 +1,8 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { isDeepStrictEqual } from 'node:util';
 import { chromiumOptions } from '../../scripts/chromium';
 import { backupOf, sampleHistory } from '../../scripts/sample-history';
 import { driver, expect, test } from '../support/app';
+import { contentsOf } from '../support/backup';
 
 const TRIES = 25;
 
@@ -10,20 +11,17 @@ async function backupWith(records, photos) {
   const [{ id, createdAt }] = await repository.list('maintenance');
   for (let index = 0; index < photos; index++)
     await repository.insert('attachments', { id: `photo-${index}`, maintenanceId: id, filePath: `attachments/${index}.jpg`, mimeType: 'image/jpeg', createdAt });
-  return { name: 'backup.zip', bytes: await backupOf(repository, async () => new Uint8Array(200_000)) };
+  return { name: 'backup.zip', bytes: await backupOf(repository, async path => new Uint8Array(200_000).fill(records + path.charCodeAt(12))) };
 }
 
-function countsIn({ bytes }) {
-  return JSON.parse(strFromU8(unzipSync(bytes)['manifest.json'])).counts;
-}
-
-/** Each sets the last tap up, and returns it with the counts that it leads to and about how long it takes. */
+/** Each sets the last tap up, and returns it with the records that it leads to and about how long it takes. */
 const ACTIONS = {
   async fillUp({ page, app, before, attempt }) {
     await page.goto('/cars/sample/fill-ups/new');
     const reading = Number((await app.text(/^Before/).textContent()).match(/[\d,]+/)[0].replace(/,/g, ''));
-    await app.fill({ Odometer: reading + 500 + attempt, Litres: 40, Total: 300 });
-    return { button: 'Save', ms: 40, after: { ...before, fillups: before.fillups + 1 } };
+    const odometerKm = String(reading + 500 + attempt);
+    await app.fill({ Odometer: odometerKm, Litres: 40, Total: 300 });
+    return { button: 'Save', ms: 40, after: { ...before, fillups: [...before.fillups, expect.objectContaining({ odometerKm, litres: '40', unitPrice: '7.5', totalCost: '300' })] } };
   },
   async serviceWithPhotos({ page, app, before }) {
     await page.goto('/cars/sample/maintenance/new');
@@ -32,7 +30,8 @@ const ACTIONS = {
     // Save waits for the photos, so the kill may land in their writing too.
     await app.choose('Choose photo', [await app.photo(900, 700), await app.photo(700, 900)]);
     await expect(page.getByRole('progressbar').or(app.button('Photo 1')).first()).toBeVisible();
-    return { button: 'Save', ms: 200, after: { ...before, maintenance: before.maintenance + 1, attachments: before.attachments + 2 } };
+    const [record, photo] = [{ itemType: 'tyres', cost: '100' }, { mimeType: 'image/jpeg' }].map(expect.objectContaining);
+    return { button: 'Save', ms: 200, after: { ...before, maintenance: [...before.maintenance, record], attachments: [...before.attachments, photo, photo] } };
   },
   async replaceAll({ page, app, backups, attempt }) {
     const backup = backups[attempt % 2];
@@ -40,7 +39,7 @@ const ACTIONS = {
     await app.choose('Choose file', [backup]);
     await app.tap('Replace all');
     await expect(app.button('Remove and restore')).toBeVisible();
-    return { button: 'Remove and restore', ms: 700, after: countsIn(backup) };
+    return { button: 'Remove and restore', ms: 700, after: contentsOf(backup) };
   },
 };
 
@@ -64,7 +63,7 @@ for (const seed of [1, 2, 3, 4]) {
       await page.goto('/transfer/import');
       await app.choose('Choose file', [backup]);
       await app.see(/^Backup of/);
-      return countsIn(backup);
+      return contentsOf(backup);
     }
 
     let before = await stored();
@@ -79,8 +78,10 @@ for (const seed of [1, 2, 3, 4]) {
       await page.close();
       page = await context.newPage();
       const found = await stored();
-      expect([before, after]).toContainEqual(found);
-      outcomes[JSON.stringify(found) === JSON.stringify(before) ? 'before' : 'after']++;
+      const unchanged = isDeepStrictEqual(found, before);
+      if (!unchanged)
+        expect(found).toEqual(after);
+      outcomes[unchanged ? 'before' : 'after']++;
       before = found;
     }
     test.info().annotations.push({ type: 'outcomes', description: JSON.stringify(outcomes) });
