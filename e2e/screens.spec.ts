@@ -1,15 +1,23 @@
 import process from 'node:process';
+import { backupOf, sampleHistory } from '../scripts/sample-history';
+import en from '../src/translations/en.json';
+import zh from '../src/translations/zh.json';
 import { expect, test } from './support/app';
 
+const TEXTS = { en, zh };
 const IN_CAR = ['', 'fill-ups/new', 'running-cost', 'reminders', 'reminders/oil', 'mark-done/oil', 'odometer', 'maintenance/new', 'service-history', 'extras/new', 'edit'];
 const SCREENS = ['/', ...IN_CAR.map(path => `/cars/sample/${path}`), '/settings', '/currency', '/transfer/export', '/transfer/backup', '/transfer/import', '/cars/gone'];
 
 const LONG = { name: 'Grandmother’s very long-named estate car with the roof box', price: 30_000 };
+const CSV = 'Date;Odometer;Litres;Price;Station\n02/03/2005;10.000;30,5;1.234.567,50;A\n09/03/2005;10.500;35;63;B';
+
+// A phone's largest text is twice the size, where the app caps it.
 const SETTINGS = [
   { id: 'en-light', language: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
   { id: 'zh-dark', language: 'zh', colorScheme: 'dark', viewport: { width: 390, height: 844 }, sample: { name: '小白' } },
-  { id: 'en-dark-small', language: 'en', colorScheme: 'dark', viewport: { width: 360, height: 640 }, sample: LONG, textScale: 1.3 },
-  { id: 'zh-light-small', language: 'zh', colorScheme: 'light', viewport: { width: 360, height: 640 }, sample: LONG, textScale: 1.3 },
+  { id: 'en-light-small', language: 'en', colorScheme: 'light', viewport: { width: 360, height: 640 }, sample: LONG, textScale: 1.2 },
+  { id: 'en-dark-small', language: 'en', colorScheme: 'dark', viewport: { width: 360, height: 640 }, sample: LONG, textScale: 2 },
+  { id: 'zh-light-small', language: 'zh', colorScheme: 'light', viewport: { width: 360, height: 640 }, sample: LONG, textScale: 2 },
 ];
 
 // Set SCREENSHOTS to a folder to keep a picture of each screen.
@@ -18,10 +26,15 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
     test.use({ colorScheme, viewport });
     test(`every screen is accessible, translated and fits: ${id}`, async ({ page, app }) => {
       test.slow();
+      // As on a phone, the text grows and the spacing does not.
+      await page.addInitScript((scale) => {
+        const sheet = new CSSStyleSheet();
+        sheet.replaceSync(`:root { font-size: ${16 * scale}px; --spacing: 4px; --radius-lg: 8px; --radius-xl: 12px; --radius-2xl: 16px }`);
+        document.adoptedStyleSheets.push(sheet);
+      }, textScale);
       await app.restoreSample(70, { ...sample, settings: { language } });
 
       async function inspect(name) {
-        await page.addStyleTag({ content: `:root { --text-sm: ${14 * textScale}px; --text-base: ${16 * textScale}px; --text-lg: ${18 * textScale}px; --text-2xl: ${24 * textScale}px }` });
         await page.evaluate(() => document.fonts.ready);
         await page.waitForTimeout(300);
         if (process.env.SCREENSHOTS)
@@ -29,7 +42,8 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
         await app.expectAccessible();
         expect.soft(await page.locator('body').textContent(), name).not.toMatch(/\{\{|undefined|NaN|\b(?:common|reminders|settings|transfer)\.[a-z]+[A-Z]/);
         const overflowing = await page.locator('[dir=auto], input').evaluateAll(all => all.filter(node => node.getBoundingClientRect().right > innerWidth + 1).map(node => node.textContent));
-        expect.soft(overflowing, name).toEqual([]);
+        const cutOff = await page.locator('input[inputmode]').evaluateAll(all => all.filter(node => node.scrollWidth > node.clientWidth).map(node => node.value));
+        expect.soft([...overflowing, ...cutOff], name).toEqual([]);
       }
 
       for (const [index, path] of SCREENS.entries()) {
@@ -46,6 +60,31 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
       await page.goto('/cars/sample');
       await app.tap(/^(Add|添加)$/);
       await inspect('add');
+
+      const words = TEXTS[language];
+      await app.tap(words.kinds.fillUp);
+      await app.fill({ [words.common.odometer]: 9_999_999, [words.fillUps.volume.L]: 40, [words.fillUps.unitPrice]: 30_000, [words.fillUps.total]: 1_000_000 });
+      await inspect('fill-up in doubt');
+      await app.tap(words.common.save);
+      await inspect('fill-up question');
+      await app.tap(words.common.cancel);
+      await app.fill({ [words.common.odometer]: 1, [words.fillUps.volume.L]: 'x' });
+      await app.tap(words.common.save);
+      await inspect('fill-up refused');
+
+      await page.goto('/transfer/import');
+      await app.choose(words.transfer.choose, [{ name: 'log.csv', bytes: CSV }]);
+      await app.tap(words.fillUps.total, 'radio');
+      await inspect('import questions');
+      await page.getByRole('radio', { name: /2005/ }).first().click();
+      await page.getByRole('heading', { name: words.plainCsv.preview }).evaluate(heading => heading.scrollIntoView());
+      await inspect('import preview');
+      await app.choose(words.transfer.chooseAnother, [{ name: 'log.csv', bytes: CSV.replace('10.500', '?').replace('09/', '19/') }]);
+      await expect(page.getByRole('alert')).toBeVisible();
+      await inspect('import refused');
+      await app.choose(words.transfer.chooseAnother, [{ name: 'backup.zip', bytes: await backupOf(await sampleHistory(10)) }]);
+      await expect(app.button(words.transfer.merge)).toBeVisible();
+      await inspect('import backup');
     });
   });
 }

@@ -6,10 +6,10 @@ import { Toggle } from '../ui/toggle';
 import { FieldFrame } from './field-frame';
 import { useFormField } from './use-form-field';
 
-export function ChipsField<V>({ form, name, label, options, className }: FieldProps<V, string | null> & { options: readonly Option<string>[] }): ReactNode {
+export function ChipsField<V>({ form, name, label, options }: FieldProps<V, string | null> & { options: readonly Option<string>[] }): ReactNode {
   const { value, set, error } = useFormField<V, string>(form, name);
   return (
-    <FieldFrame label={label} error={error} className={className}>
+    <FieldFrame label={label} error={error}>
       <ChipGroup label={label} options={options} value={value} onChange={set} />
     </FieldFrame>
   );

@@ -11,6 +11,7 @@ import { useFormat } from '@/lib/preferences/store';
 import { Button, IconButton } from '../ui/button';
 import { Text } from '../ui/text';
 import { FieldFrame } from './field-frame';
+import { FieldPair } from './field-pair';
 import { useFormField } from './use-form-field';
 
 const BOX = 'min-h-12 justify-center rounded-lg border border-line px-3';
@@ -21,7 +22,7 @@ function DayPicker(props: { label: string; value: Day; onChange: (day: Day) => v
 }
 
 /** A record's day and time. Changing one keeps the other. */
-export function MomentField<V>({ form, name, label, className }: FieldProps<V, Moment>): ReactNode {
+export function MomentField<V>({ form, name, label }: FieldProps<V, Moment>): ReactNode {
   const { t } = useTranslation();
   const { value, set, error } = useFormField<V, Moment>(form, name);
   const [day, time] = [dayOf(value), timeOf(value)];
@@ -32,23 +33,21 @@ export function MomentField<V>({ form, name, label, className }: FieldProps<V, M
   }
 
   return (
-    <FieldFrame label={label} error={error} className={className}>
-      <View className="flex-row gap-3">
-        <View className="flex-1"><DayPicker label={label} value={day} onChange={next => change(next, time)} /></View>
-        <View className="flex-1">
-          <DatePicker mode="time" label={t('common.time')} value={time} className={BOX} onChange={next => change(day, next)}><Text>{time}</Text></DatePicker>
-        </View>
-      </View>
+    <FieldFrame label={label} error={error}>
+      <FieldPair>
+        <DayPicker label={label} value={day} onChange={next => change(next, time)} />
+        <DatePicker mode="time" label={t('common.time')} value={time} className={BOX} onChange={next => change(day, next)}><Text>{time}</Text></DatePicker>
+      </FieldPair>
     </FieldFrame>
   );
 }
 
 /** A calendar day that may be left empty. */
-export function DayField<V>({ form, name, label, className }: FieldProps<V, Day | null>): ReactNode {
+export function DayField<V>({ form, name, label }: FieldProps<V, Day | null>): ReactNode {
   const { t } = useTranslation();
   const { value, set, error } = useFormField<V, Day | null>(form, name);
   return (
-    <FieldFrame label={label} error={error} className={className}>
+    <FieldFrame label={label} error={error}>
       {value === null
         ? <Button variant="outline" glyph={Calendar} label={t('form.addDate')} onPress={() => set(dayOf(now()))} />
         : (

@@ -4,6 +4,7 @@ import type { RecordForm } from './use-record-form';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useColor } from '../ui/colors';
+import { MAX_TEXT_SCALE } from '../ui/text-scale';
 import { inputAfter } from './use-form-field';
 
 type FormInputProps<V> = TextInputProps & { form: RecordForm<V>; name: string; label: string; invalid: boolean; onLeave?: () => void; inputRef: RefObject<TextInput | null> };
@@ -26,9 +27,10 @@ export function FormInput<V>({ form, name, label, invalid, onLeave, inputRef, cl
       ref={inputRef}
       aria-label={label}
       aria-invalid={invalid}
-      className={`rounded-lg border px-3 py-2 font-regular text-[16px] text-ink tabular-nums ${props.multiline ? 'min-h-20' : 'min-h-12'} ${invalid ? 'border-overdue' : resting} ${className}`}
+      className={`rounded-lg border px-3 py-2 font-regular text-[1rem] text-ink tabular-nums ${props.multiline ? 'min-h-20' : 'min-h-12'} ${invalid ? 'border-overdue' : resting} ${className}`}
       placeholderTextColor={useColor('muted')}
       textAlignVertical={props.multiline ? 'top' : 'center'}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       autoComplete="off"
       submitBehavior={props.multiline ? 'newline' : 'submit'}
       onSubmitEditing={moveOn}

@@ -37,9 +37,9 @@ function SaveBar<V>({ form, onSave, saveLabel }: Pick<FormScreenProps<V>, 'form'
       <View className="flex-row gap-3">
         {/* The iOS number pads have no return key. Next keeps its place, so a last tap on it cannot hit Save. */}
         {focused !== null && [...form.fields.values()].filter(Boolean).length > 1 && (
-          <Button variant="outline" label={t('common.next')} className="flex-1" disabled={!inputAfter(form, focused)} onPress={() => inputAfter(form, focused)?.focus()} />
+          <Button variant="outline" label={t('common.next')} className="grow" disabled={!inputAfter(form, focused)} onPress={() => inputAfter(form, focused)?.focus()} />
         )}
-        <Button label={saveLabel ?? t('common.save')} className="flex-2" onPress={() => form.run(onSave)} />
+        <Button label={saveLabel ?? t('common.save')} className="grow-3" onPress={() => form.run(onSave)} />
       </View>
     </>
   );

@@ -10,7 +10,7 @@ import { FieldFrame } from './field-frame';
 import { FormInput } from './form-input';
 import { useFormField } from './use-form-field';
 
-type NumberFieldProps<V> = FieldProps<V, NumberEntry> & {
+export type NumberFieldProps<V> = FieldProps<V, NumberEntry> & {
   measure: Measure;
   unit?: string;
   hint?: string;
@@ -20,7 +20,7 @@ type NumberFieldProps<V> = FieldProps<V, NumberEntry> & {
 };
 
 /** Read its value with `readEntry` and the same measure. */
-export function NumberField<V>({ label, measure, unit, hint, derived, className, ...props }: NumberFieldProps<V>): ReactNode {
+export function NumberField<V>({ label, measure, unit, hint, derived, ...props }: NumberFieldProps<V>): ReactNode {
   const { t } = useTranslation();
   const { value, set, error, inputRef } = useFormField<V, NumberEntry>(props.form, props.name);
   // After the user deletes a derived value it waits as a placeholder, or it would spring back under their thumb.
@@ -28,7 +28,7 @@ export function NumberField<V>({ label, measure, unit, hint, derived, className,
   const fullLabel = unit ? t('common.withUnit', { label, unit }) : label;
   const reading = value.kept === undefined && readsBothWays(value.text) ? t('form.readAs', { value: readNumber(value.text, measure.style) }) : null;
   return (
-    <FieldFrame label={fullLabel} tag={derived && t('form.derived')} error={error} hint={[reading, hint].filter(Boolean).join(' · ')} className={className}>
+    <FieldFrame label={fullLabel} tag={derived && t('form.derived')} error={error} hint={[reading, hint].filter(Boolean).join(' · ')}>
       <FormInput
         {...props}
         label={fullLabel}

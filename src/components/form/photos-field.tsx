@@ -21,14 +21,14 @@ type PhotosFieldProps<V> = FieldProps<V, string[]> & { folder: PhotoFolder; max:
 const TILE = 'size-24 overflow-hidden rounded-lg bg-card';
 
 /** Its value is a list of stored paths. Save through `transactionWithFiles`, so that removed photos go. */
-export function PhotosField<V>({ form, name, label, folder, max, onOpen, className }: PhotosFieldProps<V>): ReactNode {
+export function PhotosField<V>({ form, name, label, folder, max, onOpen }: PhotosFieldProps<V>): ReactNode {
   const { t } = useTranslation();
   const { value: paths, set } = useFormField<V, string[]>(form, name);
   const { pick, busy, denied, problem } = usePhotoIntake(form, name, folder, max);
   const muted = useColor('muted');
   const openSettings = denied ? openSystemSettings : null;
   return (
-    <FieldFrame label={label} error={problem ?? undefined} className={className}>
+    <FieldFrame label={label} error={problem ?? undefined}>
       {(busy || paths.length > 0) && (
         <View className="flex-row flex-wrap gap-3 pb-2">
           {paths.map((path, index) => {

@@ -7,10 +7,10 @@ import { useFormField } from './use-form-field';
 
 type TextFieldProps<V> = FieldProps<V, string> & Pick<TextInputProps, 'multiline' | 'placeholder' | 'autoCapitalize' | 'autoCorrect'>;
 
-export function TextField<V>({ className, ...props }: TextFieldProps<V>): ReactNode {
+export function TextField<V>(props: TextFieldProps<V>): ReactNode {
   const { value, set, error, inputRef } = useFormField<V, string>(props.form, props.name);
   return (
-    <FieldFrame label={props.label} error={error} className={className}>
+    <FieldFrame label={props.label} error={error}>
       <FormInput {...props} inputRef={inputRef} invalid={error !== undefined} value={value} enterKeyHint={props.multiline ? undefined : 'next'} onChangeText={set} />
     </FieldFrame>
   );

@@ -7,7 +7,7 @@ import { useEffect, useRef } from 'react';
 type NameOf<V, T> = { [K in keyof V]: V[K] extends T ? K : never }[keyof V] & string;
 
 /** What every field takes. `name` must be that of a value of type `T`. */
-export type FieldProps<V, T> = { form: RecordForm<V>; name: NameOf<V, T>; label: string; className?: string };
+export type FieldProps<V, T> = { form: RecordForm<V>; name: NameOf<V, T>; label: string };
 
 type FormField<T> = { value: T; set: (value: T) => void; error: string | undefined; inputRef: RefObject<TextInput | null> };
 

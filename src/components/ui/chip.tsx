@@ -14,8 +14,8 @@ type ChipProps = {
 /** A pill 36 high, in a touch target 44 high. */
 export function Chip({ label, onPress, selected }: ChipProps): ReactNode {
   return (
-    <Pressable role={selected === undefined ? 'button' : 'radio'} aria-checked={selected} className="min-h-11 max-w-full justify-center active:opacity-60" onPress={onPress}>
-      <View className={`min-h-9 min-w-11 items-center justify-center rounded-full border px-3.5 py-1 ${selected ? 'border-ink bg-ink' : 'border-line'}`}>
+    <Pressable role={selected === undefined ? 'button' : 'radio'} aria-checked={selected} className="min-h-11 max-w-full justify-center py-1 active:opacity-60" onPress={onPress}>
+      <View className={`min-h-9 min-w-11 items-center justify-center rounded-full border px-3.5 py-1 ${selected ? 'border-ink bg-ink' : 'border-line bg-page'}`}>
         <Text size="detail" weight="medium" color={selected ? 'page' : 'ink'} numberOfLines={2} className="text-center">{label}</Text>
       </View>
     </Pressable>

@@ -8,6 +8,7 @@ import { reportScreenShown } from '@/lib/first-screen';
 import { goBack } from '@/lib/navigation';
 import { IconButton } from './button';
 import { Detail, Text } from './text';
+import { useLargeText } from './text-scale';
 
 type ScreenProps = {
   title: string;
@@ -22,13 +23,15 @@ type ScreenProps = {
 export function Screen({ title, subtitle, root = false, actions, children }: ScreenProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { top } = useSafeAreaInsets();
+  // The header does not scroll, so large text gets a smaller title.
+  const titleSize = root ? 'large' : 'title';
   useEffect(reportScreenShown, []);
   return (
     <View role="main" {...{ lang: i18n.language, accessibilityLanguage: i18n.language }} className="flex-1 bg-page" style={{ paddingTop: top }}>
       <View className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
         {!root && <IconButton label={t('common.back')} glyph={ChevronLeft} onPress={goBack} />}
         <View className="flex-1">
-          <Text role="heading" aria-level={1} size={root ? 'large' : 'title'} weight="bold" numberOfLines={2}>{title}</Text>
+          <Text role="heading" aria-level={1} size={useLargeText() ? 'detail' : titleSize} weight="bold" numberOfLines={2}>{title}</Text>
           {subtitle ? <Detail numberOfLines={1}>{subtitle}</Detail> : null}
         </View>
         {actions}

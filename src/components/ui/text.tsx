@@ -3,6 +3,7 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import type { VariantProps } from 'tailwind-variants/lite';
 import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
+import { MAX_TEXT_SCALE } from './text-scale';
 
 const text = tv({
   variants: {
@@ -19,7 +20,7 @@ const text = tv({
 export type TextProps = NativeTextProps & Omit<VariantProps<typeof text>, 'figures'>;
 
 export function Text({ size, weight, color, className, ...props }: TextProps): ReactNode {
-  return <NativeText className={text({ size, weight, color, className, figures: typeof props.children === 'string' && /\d/.test(props.children) })} {...props} />;
+  return <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} className={text({ size, weight, color, className, figures: typeof props.children === 'string' && /\d/.test(props.children) })} {...props} />;
 }
 
 /** Secondary text: small and grey unless told otherwise. */

@@ -4,13 +4,14 @@ import type { FormAction } from '@/components/form/use-record-form';
 import type { LogbookProps } from '@/components/with-logbook';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipsField } from '@/components/form/choice-fields';
+import { FieldPair } from '@/components/form/field-pair';
 import { FormScreen } from '@/components/form/form-screen';
 import { NumberField } from '@/components/form/number-field';
 import { PhotosField } from '@/components/form/photos-field';
 import { confirmReading } from '@/components/form/record-checks';
 import { TextField } from '@/components/form/text-field';
+import { DistanceField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { useFormat } from '@/lib/preferences/store';
 import { FUEL_TYPES } from '@/lib/records/car';
@@ -22,7 +23,7 @@ import { carValues, readCarValues } from './car-values';
 /** Edits the logbook's car, or adds one if there is no logbook. */
 export function CarFormScreen({ logbook }: Partial<LogbookProps>): ReactNode {
   const { t } = useTranslation();
-  const { units, labels } = useFormat();
+  const { units } = useFormat();
   const form = useRecordForm(() => carValues(logbook?.car ?? null, units));
 
   const save: FormAction<CarValues> = async (values, repository) => {
@@ -36,15 +37,15 @@ export function CarFormScreen({ logbook }: Partial<LogbookProps>): ReactNode {
   return (
     <FormScreen form={form} title={t(logbook ? 'cars.edit' : 'cars.add')} firstFocus={logbook ? undefined : 'name'} onSave={save}>
       <TextField form={form} name="name" label={t('cars.name')} placeholder={t('cars.namePlaceholder')} />
-      <NumberField form={form} name="initialOdometerKm" label={t('cars.startingOdometer')} unit={labels.distance} measure={units.distance} hint={t('cars.startingOdometerHint')} />
-      <View className="flex-row gap-3">
-        <TextField form={form} name="plate" label={t('cars.plate')} autoCapitalize="characters" autoCorrect={false} className="flex-1" />
-        <NumberField form={form} name="year" label={t('cars.year')} measure={units.count} className="flex-1" />
-      </View>
-      <View className="flex-row gap-3">
-        <TextField form={form} name="make" label={t('cars.make')} className="flex-1" />
-        <TextField form={form} name="model" label={t('cars.model')} className="flex-1" />
-      </View>
+      <DistanceField form={form} name="initialOdometerKm" label={t('cars.startingOdometer')} hint={t('cars.startingOdometerHint')} />
+      <FieldPair>
+        <TextField form={form} name="plate" label={t('cars.plate')} autoCapitalize="characters" autoCorrect={false} />
+        <NumberField form={form} name="year" label={t('cars.year')} measure={units.count} />
+      </FieldPair>
+      <FieldPair>
+        <TextField form={form} name="make" label={t('cars.make')} />
+        <TextField form={form} name="model" label={t('cars.model')} />
+      </FieldPair>
       <ChipsField form={form} name="fuelType" label={t('cars.fuelType')} options={FUEL_TYPES.map(value => ({ value, label: t(`cars.fuelTypes.${value}`) }))} />
       <PhotosField form={form} name="photoPath" label={t('cars.photo')} folder="photos" max={1} />
     </FormScreen>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import type { RecordProps } from '@/components/with-logbook';
 import type { Extra } from '@/lib/records/extra';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipsField } from '@/components/form/choice-fields';
 import { MomentField } from '@/components/form/date-fields';
+import { FieldPair } from '@/components/form/field-pair';
 import { FormScreen } from '@/components/form/form-screen';
-import { NumberField } from '@/components/form/number-field';
 import { confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { TextField } from '@/components/form/text-field';
+import { DistanceField, MoneyField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
@@ -21,7 +21,7 @@ import { askToDeleteExtra } from './delete-extra';
 
 export function ExtraFormScreen({ logbook, saved }: RecordProps<Extra>): ReactNode {
   const { t } = useTranslation();
-  const { units, labels } = useFormat();
+  const { units } = useFormat();
   const form = useRecordForm(() => ({
     category: saved?.category ?? 'wash',
     amount: entryOf(saved?.amount, units.money),
@@ -53,10 +53,10 @@ export function ExtraFormScreen({ logbook, saved }: RecordProps<Extra>): ReactNo
       }}
     >
       <ChipsField form={form} name="category" label={t('extras.category')} options={EXTRA_CATEGORIES.map(value => ({ value, label: t(`extras.categories.${value}`) }))} />
-      <View className="flex-row gap-3">
-        <NumberField form={form} name="amount" label={t('extras.amount')} unit={labels.currency} measure={units.money} className="flex-1" />
-        <NumberField form={form} name="odometerKm" label={t('common.odometer')} unit={labels.distance} measure={units.distance} placeholder={t('common.optional')} className="flex-1" />
-      </View>
+      <FieldPair>
+        <MoneyField form={form} name="amount" label={t('extras.amount')} />
+        <DistanceField form={form} name="odometerKm" label={t('common.odometer')} placeholder={t('common.optional')} />
+      </FieldPair>
       <MomentField form={form} name="date" label={t('common.date')} />
       <TextField form={form} name="note" label={t('common.note')} placeholder={t('common.optional')} multiline />
     </FormScreen>

@@ -17,10 +17,14 @@ export function placeOf(fillUps: readonly FillUp[], date: Moment, saved: FillUp 
   return { previous: other(before - 1, before - 2), next: other(before, before + 1), before };
 }
 
+/** The words by which a message points to a fill-up. */
+export function nameFillUp({ odometerKm, date }: FillUp, format: Format): { reading: string; day: string } {
+  return { reading: format.distance(odometerKm), day: format.day(date) };
+}
+
 /** Names the fill-up that a reading collides with, or is null if the reading fits. */
 export function orderProblem({ previous, next }: Place, km: number, format: Format): string | null {
-  const about = (other: FillUp): { reading: string; day: string } => ({ reading: format.distance(other.odometerKm), day: format.day(other.date) });
   if (previous && compareKm(km, previous.odometerKm) <= 0)
-    return t('fillUps.mustBeAbove', about(previous));
-  return next && compareKm(km, next.odometerKm) >= 0 ? t('fillUps.mustBeBelow', about(next)) : null;
+    return t('fillUps.mustBeAbove', nameFillUp(previous, format));
+  return next && compareKm(km, next.odometerKm) >= 0 ? t('fillUps.mustBeBelow', nameFillUp(next, format)) : null;
 }

@@ -6,13 +6,13 @@ import type { Maintenance } from '@/lib/records/maintenance';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChipsField } from '@/components/form/choice-fields';
 import { MomentField } from '@/components/form/date-fields';
+import { FieldPair } from '@/components/form/field-pair';
 import { FormScreen } from '@/components/form/form-screen';
-import { NumberField } from '@/components/form/number-field';
 import { PhotosField } from '@/components/form/photos-field';
 import { TextField } from '@/components/form/text-field';
+import { DistanceField, MoneyField } from '@/components/form/unit-fields';
 import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
 import { FailureScreen } from '@/components/notice-screens';
 import { getRepository } from '@/lib/database/connection';
@@ -32,7 +32,7 @@ import { submitMaintenance } from './submit-maintenance';
 function MaintenanceForm({ logbook, saved, savedPhotos }: RecordProps<Maintenance> & { savedPhotos: string[] }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { units, labels } = format;
+  const { units } = format;
   const form = useRecordForm(() => maintenanceValues(saved, savedPhotos, now(), units));
   const isCustom = useFormValue(form, values => values.itemType === 'other');
   const photos = useFormValue(form, values => values.photos);
@@ -44,10 +44,10 @@ function MaintenanceForm({ logbook, saved, savedPhotos }: RecordProps<Maintenanc
     <FormScreen form={form} title={t(saved ? 'maintenance.edit' : 'maintenance.add')} onSave={save} onDelete={saved ? (_values, repository) => askToDeleteMaintenance(repository, saved) : undefined}>
       <ChipsField form={form} name="itemType" label={t('reminders.item')} options={ITEM_TYPES.map(value => ({ value, label: t(`itemTypes.${value}`) }))} />
       {isCustom && <SuggestedField form={form} name="customLabel" label={t('maintenance.customLabel')} earlier={earlier.customLabel} />}
-      <View className="flex-row gap-3">
-        <NumberField form={form} name="cost" label={t('maintenance.cost')} unit={labels.currency} measure={units.money} className="flex-1" />
-        <NumberField form={form} name="odometerKm" label={t('common.odometer')} unit={labels.distance} measure={units.distance} placeholder={t('common.optional')} className="flex-1" />
-      </View>
+      <FieldPair>
+        <MoneyField form={form} name="cost" label={t('maintenance.cost')} />
+        <DistanceField form={form} name="odometerKm" label={t('common.odometer')} placeholder={t('common.optional')} />
+      </FieldPair>
       <MomentField form={form} name="date" label={t('common.date')} />
       <FollowUpFields form={form} logbook={logbook} saved={saved} />
       <SuggestedField form={form} name="shop" label={t('maintenance.shop')} earlier={earlier.shop} />

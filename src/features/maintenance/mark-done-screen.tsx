@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ToggleField } from '@/components/form/choice-fields';
 import { MomentField } from '@/components/form/date-fields';
 import { FormScreen } from '@/components/form/form-screen';
-import { NumberField } from '@/components/form/number-field';
 import { confirmReading, refuseFuture } from '@/components/form/record-checks';
+import { DistanceField, MoneyField } from '@/components/form/unit-fields';
 import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
 import { GoneScreen } from '@/components/notice-screens';
 import { Detail, Text } from '@/components/ui/text';
@@ -25,7 +25,7 @@ import { markDone } from './maintenance-data';
 function MarkDoneForm({ logbook, reminder }: LogbookProps & { reminder: Reminder }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { units, labels } = format;
+  const { units } = format;
   const form = useRecordForm(() => ({ date: now(), odometerKm: entryOf(latestOdometerKm(logbook) || null, units.distance), withRecord: false, cost: entryOf(null, units.money), shop: '' }));
   const withRecord = useFormValue(form, values => values.withRecord);
   const interval = describeInterval(reminder, format);
@@ -46,10 +46,10 @@ function MarkDoneForm({ logbook, reminder }: LogbookProps & { reminder: Reminder
     >
       <Text size="title" weight="medium" numberOfLines={3}>{reminder.title}</Text>
       <MomentField form={form} name="date" label={t('common.date')} />
-      <NumberField form={form} name="odometerKm" label={t('common.odometer')} unit={labels.distance} measure={units.distance} />
+      <DistanceField form={form} name="odometerKm" label={t('common.odometer')} />
       {interval ? <Detail>{t('maintenance.nextIn', { interval })}</Detail> : null}
       <ToggleField form={form} name="withRecord" label={t('maintenance.withRecord')} />
-      {withRecord && <NumberField form={form} name="cost" label={t('maintenance.cost')} unit={labels.currency} measure={units.money} />}
+      {withRecord && <MoneyField form={form} name="cost" label={t('maintenance.cost')} />}
       {withRecord && <SuggestedField form={form} name="shop" label={t('maintenance.shop')} earlier={namesUsed(logbook.maintenance).shop} />}
     </FormScreen>
   );

@@ -4,8 +4,8 @@ import type { LogbookProps } from '@/components/with-logbook';
 import type { NumberEntry } from '@/lib/number-entry';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/form-screen';
-import { NumberField } from '@/components/form/number-field';
 import { confirmReading } from '@/components/form/record-checks';
+import { DistanceField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { confirmDelete } from '@/components/ui/ask';
 import { Detail } from '@/components/ui/text';
@@ -49,7 +49,7 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
 
   return (
     <FormScreen form={form} title={t('reminders.updateOdometer')} firstFocus="readingKm" onSave={save} onDelete={car.readingKm === null ? undefined : forget}>
-      <NumberField form={form} name="readingKm" label={t('common.odometer')} unit={format.labels.distance} measure={format.units.distance} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
+      <DistanceField form={form} name="readingKm" label={t('common.odometer')} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
       <Detail>{t('reminders.updateOdometerHint')}</Detail>
     </FormScreen>
   );

@@ -5,12 +5,13 @@ import type { RecordProps } from '@/components/with-logbook';
 import type { ItemType } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DayField } from '@/components/form/date-fields';
 import { FieldFrame } from '@/components/form/field-frame';
+import { FieldPair } from '@/components/form/field-pair';
 import { FormScreen } from '@/components/form/form-screen';
 import { NumberField } from '@/components/form/number-field';
 import { TextField } from '@/components/form/text-field';
+import { DistanceField } from '@/components/form/unit-fields';
 import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
 import { ChipGroup } from '@/components/ui/chip';
 import { latestOdometerKm } from '@/lib/database/readings';
@@ -26,7 +27,7 @@ import { askForAlerts } from './use-alert-permission';
 export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { units, labels } = format;
+  const { units } = format;
   const today = useToday();
   const latestKm = latestOdometerKm(logbook);
   const form = useRecordForm(() => reminderValues(saved ?? { startDate: today, startOdometerKm: latestKm }, format));
@@ -54,12 +55,12 @@ export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): R
       </FieldFrame>
       <TextField form={form} name="title" label={t('reminders.titleField')} />
       <DayField form={form} name="dueDate" label={t('reminders.dueDate')} />
-      <NumberField form={form} name="dueOdometerKm" label={t('reminders.dueOdometer')} unit={labels.distance} measure={units.distance} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
+      <DistanceField form={form} name="dueOdometerKm" label={t('reminders.dueOdometer')} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
       <IntervalFields form={form} />
-      <View className="flex-row gap-3">
-        <NumberField form={form} name="leadDays" label={t('reminders.lead')} unit={t('reminders.daysUnit')} measure={units.count} className="flex-1" />
-        <NumberField form={form} name="leadKm" label={t('reminders.lead')} unit={labels.distance} measure={units.distance} className="flex-1" />
-      </View>
+      <FieldPair>
+        <NumberField form={form} name="leadDays" label={t('reminders.lead')} unit={t('reminders.daysUnit')} measure={units.count} />
+        <DistanceField form={form} name="leadKm" label={t('reminders.lead')} />
+      </FieldPair>
     </FormScreen>
   );
 }

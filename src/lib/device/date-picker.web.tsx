@@ -20,7 +20,7 @@ export function DatePicker({ label, value, mode, onChange, className }: DatePick
       min={mode === 'date' ? '1900-01-01' : undefined}
       max={mode === 'date' ? '9999-12-31' : undefined}
       aria-label={label}
-      className={`${className} w-full min-w-0 font-regular text-[16px] text-ink scheme-light dark:scheme-dark`}
+      className={`${className} w-full min-w-0 font-regular text-[1rem] text-ink scheme-light dark:scheme-dark`}
       value={partial ?? value}
       onChange={event => change(event.target)}
       onBlur={() => setPartial(null)}

@@ -11,6 +11,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/text-scale';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
 
@@ -19,8 +20,8 @@ export const ADD_MENU_HEIGHT = 88;
 
 function Pill({ label, glyph, onPress }: { label: string; glyph: Glyph; onPress: () => void }): ReactNode {
   return (
-    <Pressable role="button" className="min-h-14 shrink flex-row items-center gap-2 rounded-full bg-ink px-6 active:opacity-80" onPress={onPress}>
-      <Icon glyph={glyph} color="page" />
+    <Pressable role="button" className="min-h-14 flex-row items-center gap-2 rounded-full bg-ink px-6 active:opacity-80" onPress={onPress}>
+      {!useLargeText() && <Icon glyph={glyph} color="page" />}
       <Text weight="medium" color="page" className="shrink">{label}</Text>
     </Pressable>
   );

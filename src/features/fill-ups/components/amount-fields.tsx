@@ -5,6 +5,7 @@ import type { Preview } from '../preview';
 import type { RecordForm } from '@/components/form/use-record-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FieldPair } from '@/components/form/field-pair';
 import { NumberField } from '@/components/form/number-field';
 import { Chip } from '@/components/ui/chip';
 import { Detail } from '@/components/ui/text';
@@ -30,7 +31,7 @@ export function AmountFields({ form, preview: { amounts, place } }: { form: Reco
 
   function amountField(name: Amount, label: string, unit?: string): ReactNode {
     const derived = amounts.state === 'settled' && amounts.amounts.derived === name ? shownText(name, amounts.amounts[name]) : undefined;
-    return <NumberField form={form} name={name} label={label} unit={unit} measure={measures[name]} derived={derived} className="flex-1" />;
+    return <NumberField form={form} name={name} label={label} unit={unit} measure={measures[name]} derived={derived} />;
   }
 
   /** The price that the chip shows, not the unrounded one behind it. */
@@ -40,17 +41,17 @@ export function AmountFields({ form, preview: { amounts, place } }: { form: Reco
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <FieldPair>
         {amountField('litres', t(`fillUps.volume.${labels.volume}`))}
         {amountField('unitPrice', t('fillUps.unitPrice'), labels.price)}
-      </View>
-      <View className="flex-row gap-3">
+      </FieldPair>
+      <FieldPair>
         {amountField('totalCost', t('fillUps.total'), labels.currency)}
-        <View className="-mt-3 flex-1 items-start">
+        <View className="-mt-3 items-start">
           {lastPrice !== undefined && <Chip label={t('fillUps.lastPrice', { price: format.price(lastPrice) })} onPress={() => takePrice(lastPrice)} />}
-          {amounts.state === 'mismatch' && <Detail color="due">{t('fillUps.mismatch.inline', { total: format.money(amounts.recomputing.totalCost.totalCost) })}</Detail>}
+          {amounts.state === 'mismatch' && <Detail color="due" className="max-w-full">{t('fillUps.mismatch.inline', { total: format.money(amounts.recomputing.totalCost.totalCost) })}</Detail>}
         </View>
-      </View>
+      </FieldPair>
     </>
   );
 }

@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import type { FillUpValues } from '../fill-up-values';
 import type { Preview } from '../preview';
 import type { RecordForm } from '@/components/form/use-record-form';
-import type { FillUp } from '@/lib/records/fill-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ToggleField } from '@/components/form/choice-fields';
-import { NumberField } from '@/components/form/number-field';
+import { FieldPair } from '@/components/form/field-pair';
+import { DistanceField } from '@/components/form/unit-fields';
 import { Chip } from '@/components/ui/chip';
 import { Detail } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/text-scale';
 import { entryOf } from '@/lib/number-entry';
 import { useFormat } from '@/lib/preferences/store';
+import { nameFillUp } from '../odometer-order';
 
 type OdometerFieldsProps = { form: RecordForm<FillUpValues>; byTrip: boolean; preview: Preview };
 
@@ -18,8 +20,8 @@ type OdometerFieldsProps = { form: RecordForm<FillUpValues>; byTrip: boolean; pr
 export function OdometerFields({ form, byTrip, preview }: OdometerFieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const stacked = useLargeText();
   const { place: { previous, next }, odometerKm, sinceKm, litresPer100Km } = preview;
-  const about = (other: FillUp): { reading: string; day: string } => ({ reading: format.distance(other.odometerKm), day: format.day(other.date) });
   const outcome = sinceKm === null
     ? []
     : [byTrip ? format.distance(odometerKm!) : `+${format.distance(sinceKm)}`, ...litresPer100Km === null ? [] : [format.consumption(litresPer100Km)]];
@@ -32,15 +34,15 @@ export function OdometerFields({ form, byTrip, preview }: OdometerFieldsProps): 
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-start gap-3">
-        <NumberField form={form} name="odometerKm" label={t(byTrip ? 'fillUps.trip' : 'common.odometer')} unit={format.labels.distance} measure={format.units.distance} className="flex-1" />
-        <ToggleField form={form} name="isFull" label={t('fillUps.full')} className="mt-6 flex-1" />
-      </View>
+      <FieldPair>
+        <DistanceField form={form} name="odometerKm" label={t(byTrip ? 'fillUps.trip' : 'common.odometer')} />
+        <View className={stacked ? '' : 'mt-6'}><ToggleField form={form} name="isFull" label={t('fillUps.full')} /></View>
+      </FieldPair>
       {(previous || next || byTrip) && (
-        <View className="-mb-2 flex-row items-center gap-2">
-          <View className="flex-1">
-            {previous && <Detail>{t('fillUps.previous', about(previous))}</Detail>}
-            {next && <Detail>{t('fillUps.next', about(next))}</Detail>}
+        <View className={stacked ? 'items-start' : '-mb-2 flex-row items-center gap-2'}>
+          <View className={stacked ? 'w-full' : 'flex-1'}>
+            {previous && <Detail>{t('fillUps.previous', nameFillUp(previous, format))}</Detail>}
+            {next && <Detail>{t('fillUps.next', nameFillUp(next, format))}</Detail>}
             {outcome.length > 0 && <Detail color="ink" weight="medium">{outcome.join(' · ')}</Detail>}
           </View>
           {(previous || byTrip) && <Chip label={t(byTrip ? 'fillUps.useOdometer' : 'fillUps.useTrip')} onPress={switchMode} />}

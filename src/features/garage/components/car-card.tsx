@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Detail, Text } from '@/components/ui/text';
+import { useLargeText } from '@/components/ui/text-scale';
 import { showCarMenu } from '@/features/cars/car-menu';
 import { DueBadge } from '@/features/reminders/components/due-badge';
 import { runningCostOf } from '@/features/running-cost/running-cost';
@@ -24,17 +25,18 @@ const LONG_FIGURE = 9;
 export function CarCard({ car }: { car: Car }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const stacked = useLargeText();
   const { data: logbook } = useLogbook(car.id);
   const details = [car.plate, [car.make, car.model].filter(Boolean).join(' ')].filter(Boolean).join(' · ');
   const cost = logbook ? format.costPerDistance(runningCostOf(logbook).costPerKm) : ' ';
   const showMenu = (): void => attempt(repository => showCarMenu(repository, car));
   return (
     <View>
-      <Pressable role="button" className="flex-row items-center gap-4 rounded-xl bg-card p-3 active:opacity-60" onPress={() => goTo(routes.dashboard(car.id))} onLongPress={showMenu}>
+      <Pressable role="button" className={`gap-4 rounded-xl bg-card p-3 active:opacity-60 ${stacked ? '' : 'flex-row items-center'}`} onPress={() => goTo(routes.dashboard(car.id))} onLongPress={showMenu}>
         <View className="size-24 items-center justify-center overflow-hidden rounded-lg bg-ink/5">
           {car.photoPath ? <StoredPhoto path={car.photoPath} label={t('cars.photo')} /> : <Icon glyph={CarFront} color="muted" size={36} />}
         </View>
-        <View className="flex-1 gap-1">
+        <View className={stacked ? 'gap-1' : 'flex-1 gap-1'}>
           <View className="pr-7">
             <Text weight="medium" numberOfLines={2}>{car.name}</Text>
             {details ? <Detail numberOfLines={1}>{details}</Detail> : null}

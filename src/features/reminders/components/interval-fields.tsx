@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 import type { IntervalValues } from '../reminder-values';
 import type { RecordForm } from '@/components/form/use-record-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FieldPair } from '@/components/form/field-pair';
 import { NumberField } from '@/components/form/number-field';
+import { DistanceField } from '@/components/form/unit-fields';
 import { useFormat } from '@/lib/preferences/store';
 
 export function IntervalFields<V extends IntervalValues>(props: { form: RecordForm<V> }): ReactNode {
   const form = props.form as unknown as RecordForm<IntervalValues>;
   const { t } = useTranslation();
-  const { units, labels } = useFormat();
-  const shared = { form, label: t('reminders.repeat'), placeholder: t('common.optional'), className: 'flex-1' };
+  const { units } = useFormat();
+  const shared = { form, label: t('reminders.repeat'), placeholder: t('common.optional') };
   return (
-    <View className="flex-row gap-3">
+    <FieldPair>
       <NumberField {...shared} name="repeatMonths" unit={t('reminders.monthsUnit')} measure={units.count} />
-      <NumberField {...shared} name="repeatKm" unit={labels.distance} measure={units.distance} />
-    </View>
+      <DistanceField {...shared} name="repeatKm" />
+    </FieldPair>
   );
 }

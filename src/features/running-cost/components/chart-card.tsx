@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyCard } from '@/components/ui/empty-card';
 import { Detail, Text } from '@/components/ui/text';
 
 export const CHART_HEIGHT = 120;
-
-/** The room inside a chart card: the page, at most 576 wide, less its own and the card's padding. */
-export function useChartWidth(): number {
-  return Math.min(useWindowDimensions().width, 576) - 64;
-}
 
 type ChartCardProps = {
   title: string;
@@ -29,7 +24,7 @@ export function ChartCard({ title, summary, from, to, legend, children }: ChartC
         <Detail>{summary}</Detail>
       </View>
       <View aria-hidden pointerEvents="none" className="overflow-hidden" style={{ height: CHART_HEIGHT + 16 }}>{children}</View>
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Detail>{from}</Detail>
         {to !== from && <Detail>{to}</Detail>}
       </View>

@@ -26,9 +26,9 @@ export function SpendChart({ series: { per, bars } }: { series: SpendBars }): Re
   const legend = (
     <View className="flex-row flex-wrap gap-x-4">
       {SPEND_KINDS.map(kind => (
-        <View key={kind} className="flex-row items-center gap-1.5">
+        <View key={kind} className="max-w-full flex-row items-center gap-1.5">
           <View className="size-2.5 rounded-full" style={{ backgroundColor: colors[kind] }} />
-          <Detail>{`${t(`runningCost.kinds.${kind}`)} ${format.money(sumMoney(bars, bar => bar.spend[kind]))}`}</Detail>
+          <Detail className="shrink">{`${t(`runningCost.kinds.${kind}`)} ${format.money(sumMoney(bars, bar => bar.spend[kind]))}`}</Detail>
         </View>
       ))}
     </View>

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import type { Trend } from '../chart-series';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { useCardWidth } from '@/components/ui/card-width';
 import { useColor } from '@/components/ui/colors';
 import { Detail } from '@/components/ui/text';
 import { useFormat } from '@/lib/preferences/store';
-import { CHART_HEIGHT, ChartCard, EmptyChart, useChartWidth } from './chart-card';
+import { CHART_HEIGHT, ChartCard, EmptyChart } from './chart-card';
 
 type TrendChartProps = {
   title: string;
@@ -23,7 +24,7 @@ const EDGE = 6;
 export function TrendChart({ title, emptyHint, trend: { points, each }, toShown, describe, average = null }: TrendChartProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const width = useChartWidth();
+  const width = useCardWidth();
   const [ink, muted] = [useColor('ink'), useColor('muted')];
   if (points.length < 2)
     return <EmptyChart title={title} hint={emptyHint} />;

@@ -62,7 +62,7 @@ async function makePlan(files: PlainFiles, { logbook, settings, newId }: ImportT
   const { length } = chosen.sheets;
   const read = [];
   for (const [index, sheet] of chosen.sheets.entries())
-    read.push(await readSheetFillUps(sheet, length > 1 ? sheet.name : 'fillups', context, stageOf(progress, index / length, (index + 1) / length)));
+    read.push(await readSheetFillUps(sheet, length > 1 ? sheet.name : t('plainCsv.tableName'), context, stageOf(progress, index / length, (index + 1) / length)));
   if (!read.every(result => result !== null))
     return;
   const candidates = read.flatMap(result => result.candidates);
