@@ -8,6 +8,8 @@ import { readHeadings, unitsBeside } from './columns';
 const DELIMITERS = [',', ';', '\t', '|', '，'];
 /** How far down a header is looked for. */
 const HEAD = { rows: 100, characters: 2 ** 16 };
+/** A cell that is empty, or part of a line drawn across the table. */
+const RULE = /^[\s\-–—=_]*$/;
 const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|average|avg)\b|^(?:合计|总计|小计|平均)/i;
 
 export type SheetRow = { number: number; cells: string[] };
@@ -88,7 +90,7 @@ function readSheet(name: string, text: string, delimiter: string, headerAt: numb
   const dateAt = columns.date!.index;
   for (let index = headerAt + (units ? 2 : 1); index < end; index++) {
     const cells = lines[index]!;
-    if (isBlank(cells) || cells[dateAt]?.trim() === header[dateAt])
+    if (cells.every(cell => RULE.test(cell)) || cells[dateAt]?.trim() === header[dateAt])
       continue;
     if (isRemark(cells, columns))
       sheet.skippedRows.push(index + 1);

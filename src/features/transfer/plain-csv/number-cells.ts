@@ -1,4 +1,4 @@
-import type { NamedUnits } from './columns';
+import type { NamedUnits, Role } from './columns';
 import type { Sheet } from './find-sheet';
 import type { Decide } from './questions';
 import Big from 'big.js';
@@ -43,9 +43,9 @@ export function readDigits(digits: string, mark: DecimalMark): number | null {
 type Sighting = { row: number; text: string };
 
 /** One decimal mark for the whole file: what its numbers prove, else what is all but certain, else what the user says. */
-export function decimalMarkOf({ name, header, delimiter, columns, rows }: Sheet, label: string, decide: Decide): DecimalMark | null {
+export function decimalMarkOf({ name, header, delimiter, columns, rows }: Sheet, priceRole: Role, label: string, decide: Decide): DecimalMark | null {
   const proof: Partial<Record<DecimalMark, Sighting>> = {};
-  const unclear: Partial<Record<'odometer' | 'money', Sighting>> = {};
+  const unclear: Partial<Record<'odometer' | 'price' | 'total', Sighting>> = {};
   for (const role of NUMBER_ROLES) {
     const index = columns[role]?.index;
     for (const { number, cells } of index === undefined ? [] : rows) {
@@ -56,7 +56,7 @@ export function decimalMarkOf({ name, header, delimiter, columns, rows }: Sheet,
       const [dot, comma] = [FORMS['.'].test(text), FORMS[','].test(text)];
       // No tank takes a thousand litres, so there a lone mark is the decimal one.
       if (dot && comma && role !== 'litres')
-        unclear[role === 'odometerKm' ? 'odometer' : 'money'] ??= { row: number, text };
+        unclear[role === 'odometerKm' ? 'odometer' : (role === priceRole ? 'price' : 'total')] ??= { row: number, text };
       else if (dot || comma)
         proof[dot && comma ? mark : (dot ? '.' : ',')] ??= { row: number, text };
     }
@@ -74,8 +74,11 @@ export function decimalMarkOf({ name, header, delimiter, columns, rows }: Sheet,
     return proof['.'] ? '.' : ',';
   if (unclear.odometer && !ownExport)
     return unclear.odometer.text.includes('.') ? ',' : '.';
-  if (!unclear.money || ownExport || (delimiter === ',' && unclear.money.text.includes('.')))
+  const money = unclear.total ?? unclear.price;
+  if (!money || ownExport || (delimiter === ',' && money.text.includes('.')))
     return '.';
-  const { row, text } = unclear.money;
-  return decide(`mark ${name}`, rowError(label, row, t('plainCsv.whichMark', { value: text })).message, (['.', ','] as const).map(mark => ({ value: mark, label: String(readDigits(text, mark)) })));
+  const { row, text } = money;
+  // Prices have three decimals in most places, and the forms read them so too. A total gives no such lead.
+  const likely = unclear.total ? undefined : /[.,]/.exec(text)![0] as DecimalMark;
+  return decide(`mark ${name}`, rowError(label, row, t('plainCsv.whichMark', { value: text })).message, (['.', ','] as const).map(mark => ({ value: mark, label: String(readDigits(text, mark)) })), likely);
 }

@@ -33,7 +33,7 @@ it.each([
   '"## Vehicle"\n"Name","DistUnit"\n"Polo","0"\n"## Log"\n"Data","Odo (km)","Fuel (litres)","Full","Price (optional)","l/100km (optional)","VolumePrice"\n"2025-04-19 18:15","41650.0","12.0","0","1021.6",,"85.1"\n"2025-04-02 08:00","41200.0","30.5","1","55.2",,"1.81"\n"## CostCategories"\n"CostTypeID","Name"\n"1","Service"',
   '##Refuelling\n"Odometer (km)","Date","Fuel","Total cost","Volume","Filled tank completely","Total cost","Volume","Filled tank completely" 2,"Notes"\n"41650","2025-04-19 09:00:00","Diesel","1021.6","12","No","0","0","No",""\n"41200","2025-04-02 09:00:00","Diesel","55.2","30.5","Yes","0","0","No",""\n##Service\n"Odometer (km)","Date","Total cost","Place"\n"41300","2025-04-05 09:00:00","90","The "Best" Garage"',
   'Date;Odometer;Quantity;Total price;Type;Fuel;BC-Consumption\n19.04.2025;41650,00;12,00;1021,60;2;7;0,00\n02.04.2025;41200,00;30,50;55,20;3;7;0,00',
-  'date,odometer,litres,total,full\n2025-04-02,41200,30.5,55.2,yes\n## holiday\n2025-04-19,41650,12,1021.6,no\n',
+  'date,odometer,litres,total,full\n,-,-,---,\n2025-04-02,41200,30.5,55.2,yes\n## holiday\n2025-04-19,41650,12,1021.6,no\n',
 ])('reads the same two fill-ups however they are written (case %#)', async (text) => {
   expect((await rowsOf(text)).map(row => [dayOf(row.date), row.odometerKm, row.litres, row.totalCost, row.isFull])).toEqual([['2025-04-02', 41200, 30.5, 55.2, true], ['2025-04-19', 41650, 12, 1021.6, false]]);
 });
@@ -86,7 +86,8 @@ it.each([
 it('asks what a file cannot settle, and follows the answers', async () => {
   const text = 'date;odometer;litres;price\n03/04/2025;1000;40;1.789';
   const { plan, questions } = await planOf(text);
-  expect([plan, questions.map(question => question.answer)]).toEqual([undefined, ['unitPrice', null, null]]);
+  expect([plan, questions.map(question => question.answer)]).toEqual([undefined, ['unitPrice', '.', null]]);
+  expect((await planOf(text, { answers: { 'price log.csv': 'totalCost' } })).questions[1].answer).toBeNull();
   const [row] = await rowsOf(text, { answers: Object.fromEntries(questions.map(({ id, options }) => [id, options[1].value])) });
   expect([dayOf(row.date), row.totalCost]).toEqual(['2025-03-04', 1789]);
 });

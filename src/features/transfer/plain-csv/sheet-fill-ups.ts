@@ -67,7 +67,7 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
     return { number, cells, text, date: readDateCell(time ? `${text.replace(/ 0?0:00(?::00)?$/, '')} ${time}` : text) };
   }, stageOf(progress, 0, DATES_SHARE));
   const roles = moneyRoles(sheet, decide);
-  const mark = decimalMarkOf(sheet, label, decide);
+  const mark = decimalMarkOf(sheet, roles.unitPrice, label, decide);
   const order = dateOrderOf(sheet.name, label, rows, format, decide);
   const readFlags = flagsReader(sheet, decide);
   if (!mark || !order || !readFlags)
