@@ -6,18 +6,20 @@ import { useStore } from 'zustand';
 import { confirm } from '../ui/ask';
 import { useFormValue } from './use-record-form';
 
-/** Asks before Back, a swipe or a link throws away what was typed. */
+/** Asks before Back, a swipe or a link throws away what was typed. A save under way leaves by itself. */
 export function useLeaveGuard<V>(form: RecordForm<V>): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const untouched = useStore(form.status, status => status.untouched);
+  const working = useStore(form.status, status => status.phase === 'working');
   const changed = useFormValue(form, values => JSON.stringify(values) !== JSON.stringify(untouched));
 
-  usePreventRemove(changed, ({ data }) => {
-    if (form.status.getState().phase === 'finished') {
+  usePreventRemove(changed || working, ({ data }) => {
+    const { phase } = form.status.getState();
+    if (phase === 'finished')
       navigation.dispatch(data.action);
+    if (phase !== 'editing')
       return;
-    }
     void confirm({ title: t('form.leaveTitle'), action: t('form.leaveDiscard'), danger: true, cancelLabel: t('form.leaveStay') })
       .then(discard => discard && navigation.dispatch(data.action));
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, TextInput } from 'react-native';
 import { toMoment } from '@/lib/dates';
-import { field, fill, launchApp, pickDate, restartApp, save, see, seeFigure, tap } from '@/testing/app';
+import { field, fill, launchApp, pause, pickDate, restartApp, save, see, seeFigure, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { aCar, aFillUp, insertLogbook } from '@/testing/records';
 
@@ -56,6 +56,17 @@ it('keeps the form open when the write fails, and saves a double tap once', asyn
   fireEvent.press(button);
   await see('Saved · 8.0 L/100km');
   expect(await repository.list('fillUps')).toHaveLength(3);
+});
+
+it('lets a save under way finish when Back is tapped, and asks nothing', async () => {
+  const repository = await open();
+  await tap('Fill-up');
+  void repository.transaction(() => new Promise(resolve => setTimeout(resolve, 5000)));
+  await save({ Odometer: '11000', Litres: '45', Total: '360' });
+  await tap('Back');
+  await pause(5000);
+  await seeFigure('¥0.68/km');
+  expect(screen.queryByText('Discard')).toBeNull();
 });
 
 it('repeats above Save, and announces, the error of a field that kept the focus', async () => {
