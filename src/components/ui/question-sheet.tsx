@@ -2,30 +2,21 @@ import type { ReactNode } from 'react';
 import type { OpenQuestion } from './ask';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { useColor } from './colors';
 import { Icon } from './icon';
 import { Detail, Text } from './text';
+import { useHardwareBack } from './use-hardware-back';
 
 export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNode {
   const { title, message, choices, cancelLabel, answer } = question;
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const page = useColor('page');
-
-  useEffect(() => {
-    if (Platform.OS !== 'android')
-      return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      answer(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [answer]);
+  useHardwareBack(true, () => answer(null));
 
   return (
     <View role="dialog" aria-modal aria-label={title} collapsable={false} className="absolute inset-0" onAccessibilityEscape={() => answer(null)}>
@@ -48,7 +39,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
             {message ? <Text color="muted">{message}</Text> : null}
           </View>
           {choices.map(({ value, label, detail, danger, selected }) => (
-            <Pressable key={String(value)} role="button" className="min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-4 py-2 active:opacity-60" onPress={() => answer(value)}>
+            <Pressable key={JSON.stringify(value)} role="button" className="min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-4 py-2 active:opacity-60" onPress={() => answer(value)}>
               <View className="flex-1">
                 <Text weight="medium" color={danger ? 'overdue' : 'ink'} numberOfLines={3}>{label}</Text>
                 {detail ? <Detail>{detail}</Detail> : null}

@@ -90,6 +90,10 @@ describe('while typing', () => {
     expect(preview(texts).doubt).toBe(doubt);
   });
 
+  it.each([[8800, true, 'longGapAfter'], [9000, true, null], [8800, false, null]])('doubts an old receipt at %d, full: %s, by the tank it opens', (odometerKm, isFull, doubt) => {
+    expect(previewOf(logbook, null, { ...form({ odometerKm, litres: 40, isFull }), date: '2000-01-01T12:00:00Z' }, units).doubt).toBe(doubt);
+  });
+
   it('doubts a first fill-up only beyond 2,000 km from a given start', () => {
     const doubt = (initialOdometerKm, odometerKm) => previewOf(aLogbook({ car: aCar({ initialOdometerKm }) }), null, form({ odometerKm }), units).doubt;
     expect([doubt(0, 2001), doubt(0, 2000), doubt(null, 90000)]).toEqual(['farFromStart', null, null]);

@@ -5,6 +5,7 @@ import { toMoment } from '@/lib/dates';
 import { field, fill, launchApp, pause, pickDate, restartApp, save, see, seeFigure, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { aCar, aFillUp, insertLogbook } from '@/testing/records';
+import { consumptionOf } from './consumption';
 
 function open(fillUps = [aFillUp(10000), aFillUp(10500)], initialOdometerKm = 10000) {
   return launchApp({ url: '/cars/car', seed: repository => insertLogbook(repository, { car: aCar({ initialOdometerKm }), fillUps }) });
@@ -134,6 +135,21 @@ it('offers to mark the gap that a deletion leaves, and to clear it when it is fi
   await save({ Odometer: '10500', Litres: '40', Total: '320' });
   await tap('Yes, clear the mark');
   expect((await repository.list('fillUps')).map(fillUp => fillUp.missedPrevious)).toEqual([false, false, false]);
+});
+
+it.each([
+  ['No, one is missing before it', 11500, [false, false, true, false]],
+  ['No, one is missing after it', 11000, [false, false, false, true]],
+  ['No, some are missing on both sides', 11250, [false, false, true, true]],
+])('keeps the average right when a gap is only partly filled: %s', async (answer, odometer, marks) => {
+  const repository = await open([[10000, '01'], [10500, '10'], [12000, '30']].map(([km, day]) => aFillUp(km, 40, { date: `2025-03-${day}T12:00:00Z`, missedPrevious: km === 12000 })));
+  await tap('Fill-up');
+  await pickDate('Date', new Date(2025, 2, 20));
+  await save({ Odometer: String(odometer), Litres: '40', Total: '320' });
+  await tap(new RegExp(`^${answer}`));
+  const { fillUps } = await repository.logbook('car');
+  expect(fillUps.map(fillUp => fillUp.missedPrevious)).toEqual(marks);
+  expect(consumptionOf(fillUps).average).toBe(8);
 });
 
 it('offers to mark the gap after an old receipt, and keeps a gap whose mark is deleted', async () => {

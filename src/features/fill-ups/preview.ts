@@ -23,15 +23,16 @@ export type Preview = { place: Place; odometerKm: number | null; amounts: Amount
 
 const medianOf = cachedBy((tanks: readonly Tank[]) => median(tanks.map(tank => tank.litresPer100Km)));
 
-/** The fill-ups from the last full one up to `place`. */
-function openStretch(fillUps: readonly FillUp[], place: Place, saved: FillUp | null): FillUp[] {
-  let start = place.before - 1;
-  while (start >= 0 && (!fillUps[start]!.isFull || fillUps[start]!.id === saved?.id))
-    start--;
-  return start < 0 ? [] : fillUps.slice(start, place.before).filter(other => other.id !== saved?.id);
+/** The other fill-ups from `start` to the nearest full one, walking by `step`. None if there is no full one. */
+function runToFull(fillUps: readonly FillUp[], start: number, step: 1 | -1, saved: FillUp | null): FillUp[] {
+  let end = start;
+  while (fillUps[end] && (!fillUps[end]!.isFull || fillUps[end]!.id === saved?.id))
+    end += step;
+  return fillUps[end] ? fillUps.slice(Math.min(start, end), Math.max(start, end) + 1).filter(other => other.id !== saved?.id) : [];
 }
 
-function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, odometerKm, sinceKm, litresPer100Km }: Omit<Preview, 'doubt'>): Doubt | null {
+/** `following` is the tank that the next full fill-up would close. */
+function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, odometerKm, sinceKm, litresPer100Km }: Omit<Preview, 'doubt'>, following?: Tank): Doubt | null {
   if (!place.previous && (odometerKm ?? 0) - (car.initialOdometerKm ?? Infinity) > LONG_GAP_KM)
     return 'farFromStart';
   if (!values.missedPrevious && (sinceKm ?? 0) > LONG_GAP_KM)
@@ -39,12 +40,15 @@ function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, od
   if (place.next && !place.next.missedPrevious && place.next.odometerKm - (odometerKm ?? Infinity) > LONG_GAP_KM)
     return 'longGapAfter';
   const { tanks } = consumptionOf(fillUps);
-  if (litresPer100Km === null || tanks.length === 0)
+  if (tanks.length === 0 || (litresPer100Km === null && !following))
     return null;
-  const ratio = litresPer100Km / medianOf(tanks);
+  const usual = medianOf(tanks);
+  const ratio = (litresPer100Km ?? usual) / usual;
   if (ratio < 0.5)
     return 'lowTank';
-  return ratio > 2 ? 'highTank' : null;
+  if (ratio > 2)
+    return 'highTank';
+  return following && following.litresPer100Km / usual < 0.5 ? 'longGapAfter' : null;
 }
 
 export function previewOf(logbook: Logbook, saved: FillUp | null, values: FillUpValues, units: Units): Preview {
@@ -55,7 +59,8 @@ export function previewOf(logbook: Logbook, saved: FillUp | null, values: FillUp
   const sinceKm = gap > 0 ? gap : null;
   const litres = amounts.state === 'settled' ? amounts.amounts.litres : readEntry(values.litres, units.volume);
   const draft = { odometerKm, litres, isFull: values.isFull, missedPrevious: values.missedPrevious } as FillUp;
-  const tank = sinceKm && litres ? consumptionOf([...openStretch(logbook.fillUps, place, saved), draft]).tanks[0] : undefined;
-  const preview = { place, odometerKm, amounts, sinceKm, litresPer100Km: tank?.litresPer100Km ?? null };
-  return { ...preview, doubt: doubtAbout(logbook, values, preview) };
+  const readable = litres && (place.previous ? sinceKm : odometerKm);
+  const tanks = readable ? consumptionOf([...runToFull(logbook.fillUps, place.before - 1, -1, saved), draft, ...runToFull(logbook.fillUps, place.before, 1, saved)]).tanks : [];
+  const preview = { place, odometerKm, amounts, sinceKm, litresPer100Km: tanks.find(tank => tank.fillUp === draft)?.litresPer100Km ?? null };
+  return { ...preview, doubt: doubtAbout(logbook, values, preview, tanks.find(tank => tank.fillUp !== draft)) };
 }

@@ -14,6 +14,7 @@ import { t } from '@/lib/i18n';
 import { trimmedOrNull } from '@/lib/records/fields';
 import { parseRow } from '@/lib/records/tables';
 import { saveFillUp } from './fill-up-data';
+import { askWhatIsStillMissing } from './gap-question';
 import { orderProblem } from './odometer-order';
 import { previewOf } from './preview';
 
@@ -32,14 +33,6 @@ async function askWhichToRecompute({ recomputing }: Extract<AmountsReading, { st
   return choice && recomputing[choice];
 }
 
-function askIfGapCloses(next: FillUp, format: Format): Promise<boolean | null> {
-  return ask({
-    title: t('fillUps.gap.title'),
-    message: t('fillUps.gap.message', { day: format.day(next.date) }),
-    choices: [{ value: true, label: t('fillUps.gap.clear') }, { value: false, label: t('fillUps.gap.keep') }],
-  });
-}
-
 /** Checks the form, asks what is in doubt, and saves. False if the user backs out of a question. */
 export async function submitFillUp(repository: Repository, { logbook, saved, format }: FillUpContext, values: FillUpValues): Promise<boolean> {
   refuseFuture(values.date);
@@ -55,12 +48,13 @@ export async function submitFillUp(repository: Repository, { logbook, saved, for
   const fillUp = parseRow('fillUps', { id: newId(), carId: logbook.car.id, createdAt: now(), ...saved, ...amounts, date, odometerKm, isFull, missedPrevious, note: trimmedOrNull(values.note) });
   if (!await confirmReading(logbook, fillUp.odometerKm))
     return false;
-  const closesGap = !saved && place.next?.missedPrevious ? await askIfGapCloses(place.next, format) : false;
-  if (closesGap === null)
+  const gaps = !saved && place.next?.missedPrevious
+    ? await askWhatIsStillMissing(fillUp, place.previous, place.next, format)
+    : { before: missedPrevious, after: (values.missedNext && doubt === 'longGapAfter') || undefined };
+  if (!gaps)
     return false;
 
-  const opensGap = values.missedNext && doubt === 'longGapAfter';
-  const tank = await saveFillUp(repository, fillUp, { saved, gapAfter: closesGap || opensGap ? opensGap : undefined, startHere: values.startHere && doubt === 'farFromStart' }, format);
+  const tank = await saveFillUp(repository, { ...fillUp, missedPrevious: gaps.before }, { saved, gapAfter: gaps.after, startHere: values.startHere && doubt === 'farFromStart' }, format);
   toast(tank ? t('fillUps.savedWith', { consumption: format.consumption(tank.litresPer100Km) }) : t('common.saved'));
   return true;
 }
