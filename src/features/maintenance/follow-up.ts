@@ -3,7 +3,6 @@ import type { Interval } from '@/features/reminders/presets';
 import type { Done } from '@/features/reminders/reminder-data';
 import type { Logbook } from '@/lib/database/logbook';
 import type { Format } from '@/lib/format';
-import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
 import { outlooksOf } from '@/features/reminders/outlook';
 import { presetInterval } from '@/features/reminders/presets';
@@ -27,13 +26,14 @@ export type FollowUp = {
 /** Only an item's newest service has a follow-up, so that back-filling old receipts makes no overdue pile. */
 export function followUpOf(logbook: Logbook, service: Service, format: Format): FollowUp {
   const { maintenance, reminders } = logbook;
-  const previous = recordsByItem(maintenance).get(itemKey(service))?.findLast(other => other.id !== service.id);
+  const ofItem = recordsByItem(maintenance).get(itemKey(service)) ?? [];
+  const previous = ofItem.findLast(other => other.id !== service.id);
   const related = reminders.filter(reminder => isReminderFor(service, reminder));
   const day = dayOf(service.date);
   const open = outlooksOf(logbook, day).find(({ reminder }) => isReminderFor(service, reminder))?.reminder ?? null;
   const started = open?.startDate ?? '';
   // A successor began when the job was marked done, so a service up to that day is the same job or an older one.
-  const alreadyDone = open !== null && (service.id !== undefined || (open.previousId !== null && day <= started));
+  const alreadyDone = open !== null && (ofItem.some(other => other.id === service.id) || (open.previousId !== null && day <= started));
   if (alreadyDone || (previous && instantOf(previous.date) > instantOf(service.date)))
     return { completes: null, doubtful: false, next: null };
   const completion = { completes: open, doubtful: day < started };
@@ -43,11 +43,4 @@ export function followUpOf(logbook: Logbook, service: Service, format: Format): 
   const own = [related.findLast(isSet), previous && usualInterval([previous, service], format.units.distance)].find(interval => interval && isSet(interval));
   const { repeatMonths, repeatKm } = own ?? presetInterval(service.itemType, format);
   return { ...completion, next: { repeatMonths, repeatKm } };
-}
-
-/** The reminder that a saved record completed, if a correction makes it a record of something else and it can still be reopened. */
-export function wronglyCompleted({ reminders }: Logbook, saved: Maintenance, corrected: Item): Reminder | null {
-  const completed = reminders.find(reminder => reminder.maintenanceId === saved.id);
-  const changed = completed && itemKey(saved) !== itemKey(corrected) && !isReminderFor(corrected, completed);
-  return changed && !reminders.some(other => other.previousId === completed.id && other.status === 'done') ? completed : null;
 }

@@ -31,14 +31,14 @@ async function setPhotos(tx: Transaction, maintenanceId: string, paths: readonly
     await tx.insert('attachments', { id: newId(), maintenanceId, filePath, mimeType: 'image/jpeg', createdAt: now() });
 }
 
-/** The reminder that a record completed, and those counted from it, follow its new date and reading. */
+/** The reminders that a record completed, and those counted from it, follow its new date and reading. */
 async function correctRecord(tx: Transaction, before: Maintenance, after: Maintenance): Promise<void> {
   await tx.update('maintenance', after.id, after);
-  const [completed] = await tx.list('reminders', { maintenanceId: after.id });
-  if (completed)
-    await tx.update('reminders', completed.id, { lastDoneAt: after.date });
+  const completed = await tx.list('reminders', { maintenanceId: after.id });
+  for (const { id } of completed)
+    await tx.update('reminders', id, { lastDoneAt: after.date });
   for (const reminder of await tx.list('reminders', { carId: after.carId, status: 'upcoming' })) {
-    if (reminder.previousId === completed?.id || isReminderFor(before, reminder))
+    if (completed.some(({ id }) => id === reminder.previousId) || isReminderFor(before, reminder))
       await recountReminder(tx, reminder, before, after);
   }
 }
@@ -59,8 +59,13 @@ export function saveMaintenance(repository: Repository, record: Maintenance, { s
   });
 }
 
-export function deleteMaintenance(repository: Repository, id: string): Promise<void> {
-  return transactionWithFiles(repository, tx => tx.delete('maintenance', id));
+/** `reopens` is the reminder that the record completed, if the job is still to be done. */
+export function deleteMaintenance(repository: Repository, id: string, reopens: Reminder | null): Promise<void> {
+  return transactionWithFiles(repository, async (tx) => {
+    if (reopens)
+      await undoCompletion(tx, reopens.id);
+    await tx.delete('maintenance', id);
+  });
 }
 
 /** Completes a reminder, with a linked record if its cost and shop are given. A second call changes nothing. */

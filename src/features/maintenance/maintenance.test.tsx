@@ -101,14 +101,20 @@ it('suggests earlier names, allows a free job, and starts the next reminder', as
   await see('Upcoming: 30,000 km left');
 });
 
-it('completes the matching reminder from the form, and unlinks it when the record is deleted', async () => {
+it.each([
+  [/^Delete and reopen “Oil change”/, [{ status: 'upcoming', dueOdometerKm: 11000 }]],
+  [/stays done/, [{ status: 'done', maintenanceId: null }, { dueOdometerKm: 15900 }]],
+])('completes the matching reminder from the form, and asks about it when the record is deleted: %s', async (answer, reminders) => {
   const repository = await open({ reminders: [aReminder({ dueOdometerKm: 11000, repeatKm: 5000 })] });
   await newRecord();
   await save({ Cost: '300', Odometer: '10900' });
   const [record] = await repository.list('maintenance');
   expect(await repository.list('reminders')).toMatchObject([{ status: 'done', maintenanceId: record.id }, { dueOdometerKm: 15900 }]);
-  await repository.delete('maintenance', record.id);
-  expect((await repository.list('reminders'))[0]).toMatchObject({ status: 'done', maintenanceId: null });
+  await tap(/ · 10,900 km/);
+  await tap('Delete');
+  await tap(answer);
+  expect(await repository.list('reminders')).toMatchObject(reminders);
+  expect(await repository.list('maintenance')).toEqual([]);
 });
 
 it('offers, without assuming it, to count a new reminder from a service of before', async () => {
@@ -122,8 +128,8 @@ it('offers, without assuming it, to count a new reminder from a service of befor
 });
 
 describe('correcting a service', () => {
-  async function logged() {
-    const repository = await open({ reminders: [aReminder({ dueOdometerKm: 11000, repeatKm: 5000, repeatMonths: 6 })] });
+  async function logged({ startDate, ...parts } = {}) {
+    const repository = await open({ reminders: [aReminder({ dueOdometerKm: 11000, repeatKm: 5000, repeatMonths: 6, startDate })], ...parts });
     await newRecord();
     await save({ Cost: '300', Odometer: '19000' });
     await tap(/ · 19,000 km/);
@@ -151,6 +157,34 @@ describe('correcting a service', () => {
     await tap(answer);
     expect((await repository.list('reminders')).map(reminder => reminder.status)).toEqual(statuses);
     expect(await repository.list('maintenance')).toMatchObject([{ itemType: 'tyres' }]);
+  });
+
+  it.each([
+    ['another service', { maintenance: [aService(on('2025-07-01', 6000))] }],
+    ['the reminder', { startDate: '2025-07-01' }],
+  ])('to a date before %s offers to reopen the reminder it completed', async (_what, parts) => {
+    const repository = await logged(parts);
+    await pickDate('Date', new Date(2023, 2, 1));
+    await save({ Odometer: '1900' });
+    await see(/looks like an older job/);
+    await tap('Reopen it');
+    expect(await repository.list('reminders')).toMatchObject([{ status: 'upcoming', dueOdometerKm: 11000 }]);
+  });
+
+  it('to another item completes that item\'s reminder', async () => {
+    const repository = await open({ maintenance: [aService(on('2025-07-01', 10600))], reminders: [aReminder({ title: 'Pads', itemType: 'brakePads', dueOdometerKm: 12000, repeatKm: 30000 })] });
+    await tap(/ · 10,600 km/);
+    await tap('Brake pads', 'radio');
+    await save();
+    expect(await repository.list('reminders')).toMatchObject([{ status: 'done' }, { dueOdometerKm: 40600 }]);
+  });
+
+  it('that had no reading moves the reminder that was counted from the car\'s latest instead', async () => {
+    const repository = await open({ maintenance: [aService({ ...on('2025-07-01', null), shop: 'Riverside' })], reminders: [aReminder({ startDate: '2025-07-01', startOdometerKm: 10500, dueOdometerKm: 15500, repeatKm: 5000 })] });
+    await tap(/Riverside/);
+    await save({ Odometer: '5000' });
+    expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 10000 }]);
+    await see('Overdue');
   });
 });
 

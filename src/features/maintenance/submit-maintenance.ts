@@ -1,9 +1,9 @@
 import type { MaintenanceValues } from './maintenance-values';
+import type { MistakenCompletion } from './mistaken-completion';
 import type { RecordProps } from '@/components/with-logbook';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
 import type { Maintenance } from '@/lib/records/maintenance';
-import type { Reminder } from '@/lib/records/reminder';
 import { confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { ask } from '@/components/ui/ask';
 import { defaultLeadKm } from '@/features/reminders/presets';
@@ -15,14 +15,15 @@ import { t } from '@/lib/i18n';
 import { readEntry } from '@/lib/number-entry';
 import { trimmedOrNull } from '@/lib/records/fields';
 import { parseRow } from '@/lib/records/tables';
-import { followUpOf, wronglyCompleted } from './follow-up';
+import { followUpOf } from './follow-up';
 import { saveMaintenance } from './maintenance-data';
 import { readService } from './maintenance-values';
+import { mistakenCompletion } from './mistaken-completion';
 
-function askToReopen({ title }: Reminder): Promise<boolean | null> {
+function askToReopen({ reminder: { title }, because }: MistakenCompletion): Promise<boolean | null> {
   return ask({
     title: t('maintenance.reopen.title', { title }),
-    message: t('maintenance.reopen.message'),
+    message: t(`maintenance.reopen.${because}`),
     choices: [{ value: true, label: t('maintenance.reopen.yes') }, { value: false, label: t('maintenance.reopen.no') }],
   });
 }
@@ -37,7 +38,7 @@ export async function submitMaintenance(repository: Repository, { logbook, saved
   if (!await confirmReading(logbook, record.odometerKm))
     return false;
 
-  const mistaken = saved && wronglyCompleted(logbook, saved, record);
+  const mistaken = saved && mistakenCompletion(logbook, saved, record);
   const reopen = mistaken !== null && await askToReopen(mistaken);
   if (reopen === null)
     return false;
@@ -45,7 +46,7 @@ export async function submitMaintenance(repository: Repository, { logbook, saved
   const offers = followUpOf(logbook, service, format);
   const completes = (offers.doubtful ? values.completeAnyway : values.complete) ? offers.completes : null;
   const next = offers.next && values.remind ? { ...readInterval(values, units), leadKm: defaultLeadKm(format) } : null;
-  await saveMaintenance(repository, record, { saved, photos: values.photos, completes, reopens: reopen ? mistaken : null, next });
+  await saveMaintenance(repository, record, { saved, photos: values.photos, completes, reopens: reopen ? mistaken?.reminder : null, next });
   if (next)
     void askForAlerts(repository);
   return true;

@@ -70,7 +70,8 @@ export async function undoCompletion(tx: Transaction, id: string): Promise<void>
 
 /** Moves a reminder that was counted from `before` along with its correction. A target that the owner has set since stays. */
 export async function recountReminder(tx: Transaction, reminder: Reminder, before: Done, after: Done): Promise<void> {
-  const countedFrom = ({ date, odometerKm }: Done): ReturnType<typeof dueAfter> => dueAfter(dayOf(date), odometerKm, reminder);
+  // For a job with no reading, the reminder started from the car's latest.
+  const countedFrom = ({ date, odometerKm }: Done): ReturnType<typeof dueAfter> => dueAfter(dayOf(date), odometerKm ?? reminder.startOdometerKm, reminder);
   const [was, { dueDate, dueOdometerKm, ...start }] = [countedFrom(before), countedFrom(after)];
   if (reminder.startDate !== was.startDate || reminder.startOdometerKm !== was.startOdometerKm)
     return;

@@ -15,6 +15,7 @@ import { DistanceField } from '@/components/form/unit-fields';
 import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
 import { ChipGroup } from '@/components/ui/chip';
 import { latestOdometerKm } from '@/lib/database/readings';
+import { InputError } from '@/lib/errors';
 import { useFormat } from '@/lib/preferences/store';
 import { ITEM_TYPES } from '@/lib/records/maintenance';
 import { useToday } from '@/lib/use-today';
@@ -42,6 +43,9 @@ export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): R
 
   const save: FormAction<ReminderValues> = async (values, repository) => {
     const details = { ...readReminderValues(values, units), carId: logbook.car.id };
+    // With no reading to count from, a preset's distance would never come due.
+    if (!saved && latestKm === null && details.repeatKm && details.dueOdometerKm === null)
+      throw new InputError({ dueOdometerKm: t('reminders.needTarget') });
     await repository.transaction(tx => (saved ? editReminder(tx, saved.id, details) : addReminder(tx, details)));
     void askForAlerts(repository);
     return true;

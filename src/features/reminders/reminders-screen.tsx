@@ -24,16 +24,16 @@ import { useToday } from '@/lib/use-today';
 import { DoneRow } from './components/done-row';
 import { ReminderCard } from './components/reminder-card';
 import { outlooksOf } from './outlook';
+import { canReopen } from './succession';
 
 type Item = { key: string } & ({ kind: 'open'; outlook: Outlook } | { kind: 'heading' } | { kind: 'done'; reminder: Reminder; canUndo: boolean });
 
 function itemsOf(logbook: Logbook, today: Day): Item[] {
   const done = logbook.reminders.filter(reminder => reminder.status === 'done').reverse();
-  const superseded = new Set(done.map(reminder => reminder.previousId));
   return [
     ...outlooksOf(logbook, today).map((outlook): Item => ({ kind: 'open', key: outlook.reminder.id, outlook })),
     ...done.length > 0 ? [{ kind: 'heading', key: ' heading' } as const] : [],
-    ...done.map((reminder): Item => ({ kind: 'done', key: reminder.id, reminder, canUndo: !superseded.has(reminder.id) })),
+    ...done.map((reminder): Item => ({ kind: 'done', key: reminder.id, reminder, canUndo: canReopen(logbook.reminders, reminder) })),
   ];
 }
 

@@ -49,6 +49,16 @@ it('makes a repeating reminder from a preset in three taps', async () => {
   expect(await repository.list('reminders')).toMatchObject([{ title: 'Oil change', itemType: 'oilChange', dueOdometerKm: 19000, repeatKm: 5000, repeatMonths: 6 }]);
 });
 
+it('asks for a preset\'s due odometer when the car has no reading to count from', async () => {
+  const repository = await launchApp({ url: '/cars/car/reminders', seed: insertLogbook });
+  await tap('Add reminder');
+  await tap('Oil change', 'radio');
+  await save();
+  await see(/^This car has no reading/);
+  await save({ 'Due odometer': '95000' });
+  expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 95000, repeatKm: 5000 }]);
+});
+
 it('follows an updated odometer, and its correction', async () => {
   await open([aReminder({ dueOdometerKm: 15000 })], '/cars/car/reminders');
   await tap(/^Update odometer/);
