@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { Color } from './colors';
-import { View } from 'react-native';
 import { useColor } from './colors';
 
 export type Glyph = LucideIcon;
@@ -9,8 +8,4 @@ export type Glyph = LucideIcon;
 /** Decoration only: the control around an icon carries the name. */
 export function Icon({ glyph: Drawing, color = 'ink', size = 20 }: { glyph: Glyph; color?: Color; size?: number }): ReactNode {
   return <Drawing color={useColor(color)} size={size} strokeWidth={1.75} aria-hidden />;
-}
-
-export function IconTile({ glyph, color }: { glyph: Glyph; color?: Color }): ReactNode {
-  return <View className="size-10 items-center justify-center rounded-lg bg-ink/5"><Icon glyph={glyph} color={color} /></View>;
 }

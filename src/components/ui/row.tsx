@@ -3,7 +3,7 @@ import type { PressableProps } from 'react-native';
 import type { Glyph } from './icon';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
-import { Icon, IconTile } from './icon';
+import { Icon } from './icon';
 import { Detail, Text } from './text';
 
 type RowProps = Omit<PressableProps, 'children'> & {
@@ -21,7 +21,7 @@ type RowProps = Omit<PressableProps, 'children'> & {
 export function Row({ title, detail, glyph, value, chevron, children, className = '', ...props }: RowProps): ReactNode {
   const content = (
     <>
-      {glyph && <IconTile glyph={glyph} />}
+      {glyph && <View className="size-10 items-center justify-center rounded-lg bg-ink/5"><Icon glyph={glyph} /></View>}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text weight="medium" numberOfLines={2} className="shrink">{title}</Text>
