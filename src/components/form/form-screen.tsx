@@ -54,7 +54,8 @@ export function FormScreen<V>({ form, title, onSave, saveLabel, onDelete, firstF
   useFirstFocus(form, firstFocus);
   return (
     <Screen title={title} actions={onDelete && <IconButton label={t('common.delete')} glyph={Trash} onPress={() => form.run(onDelete)} />}>
-      <KeyboardAwareScrollView bottomOffset={barHeight - bottom + FIELD_FOOT} keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+      {/* The default mode only pads, and Android will not drag a form that fits the screen without its padding. */}
+      <KeyboardAwareScrollView mode="layout" bottomOffset={barHeight - bottom + FIELD_FOOT} keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
         <View className="gap-4 px-4 pt-1 pb-6">{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { launchApp, see, tap } from '@/testing/app';
 import { aFillUp, aLogbook, anExtra, aService, insertLogbook } from '@/testing/records';
 import { timelineOf } from './timeline';
@@ -29,6 +30,16 @@ it('sets each tank against the average, filters, and opens the running cost', as
   await see('From 8.0 L/100km to 9.0 L/100km.');
   await see('Highest in Mar 2025: ¥1,002.00.');
 });
+
+if (Platform.OS === 'android') {
+  it('closes the add menu on Back, and stays on the Dashboard', async () => {
+    await launchApp({ url: '/cars/car', seed: insertLogbook });
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await tap('Add');
+    act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(screen.getByRole('button', { name: 'Add' })).toBeCollapsed();
+  });
+}
 
 it('marks an estimate as one', async () => {
   const fillUps = [[1000, 25], [1300, 38], [1800, 25], [2100, 30]].map(([km, litres]) => aFillUp(km, litres, { isFull: false }));

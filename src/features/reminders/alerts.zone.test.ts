@@ -93,6 +93,16 @@ it('schedules nothing without permission, the soonest 60 with it, and rewords th
   expect([...phone.notifications.scheduled.values()].filter(({ content }) => content.body.includes('10,000 mi'))).toHaveLength(60);
 });
 
+it('sets the alarms again at launch, since a force stop clears them, and not at every sync', async () => {
+  const { repository, add } = await start();
+  await add({ dueDate: '2026-06-10' });
+  const schedule = jest.spyOn(Notifications, 'scheduleNotificationAsync').mockClear();
+  keepAlertsInStep(repository);
+  await syncAlerts(repository);
+  expect(schedule).toHaveBeenCalledTimes(1);
+  expect(pending()).toEqual([nine('2026-06-03')]);
+});
+
 it('saves although showing fails, and shows at the next chance', async () => {
   const { repository, add, drive } = await start();
   await add({ dueOdometerKm: 15000 });

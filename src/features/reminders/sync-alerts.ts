@@ -18,7 +18,7 @@ async function planAndRecord(tx: Transaction, permitted: boolean): Promise<Alert
   return plan;
 }
 
-async function sync(repository: Repository): Promise<void> {
+async function sync(repository: Repository, afresh: boolean): Promise<void> {
   const permitted = await alertPermission() === 'granted';
   const pending = await pendingAlerts();
   const { scheduled, immediate, active } = await repository.transaction(tx => planAndRecord(tx, permitted), SOURCE);
@@ -28,7 +28,7 @@ async function sync(repository: Repository): Promise<void> {
 
   await Promise.allSettled(pending.filter(({ id }) => !isLate(id) && !scheduled.some(alert => alert.id === id)).map(({ id }) => cancelAlert(id)));
   await Promise.allSettled([
-    ...scheduled.filter(alert => !isPending(alert)).map(alert => scheduleAlert(alert, alert.at)),
+    ...scheduled.filter(alert => afresh || !isPending(alert)).map(alert => scheduleAlert(alert, alert.at)),
     // Recorded before it is shown, so that it cannot show twice; armed again if showing fails.
     ...immediate.map(alert => scheduleAlert(alert).catch(() => repository.transaction(tx => tx.update('reminders', alert.reminderId, { distanceAlerted: false }), SOURCE))),
   ]);
@@ -37,13 +37,14 @@ async function sync(repository: Repository): Promise<void> {
 let running: Promise<void> = Promise.resolve();
 
 /** Makes the phone's schedule match the database, one run at a time. Never throws: the next run tries again. */
-export function syncAlerts(repository: Repository): Promise<void> {
-  running = running.then(() => sync(repository)).catch(() => {});
+export function syncAlerts(repository: Repository, { afresh = false } = {}): Promise<void> {
+  running = running.then(() => sync(repository, afresh)).catch(() => {});
   return running;
 }
 
 /** Syncs now and after every write. */
 export function keepAlertsInStep(repository: Repository): () => void {
-  void syncAlerts(repository);
+  // A force stop clears Android's alarms while the library goes on listing them, so a launch sets them all again.
+  void syncAlerts(repository, { afresh: true });
   return repository.subscribe(({ source }) => void (source === SOURCE || syncAlerts(repository)));
 }

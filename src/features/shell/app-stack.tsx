@@ -21,12 +21,12 @@ function screenLayout({ children }: { children: ReactNode }): ReactElement {
 }
 
 function Services(): ReactNode {
-  const { data: started } = useStartUp();
+  const { data: repository } = useStartUp();
   const firstScreenShown = useFirstScreenShown();
-  return started && (
+  return repository && (
     <>
-      <LaunchCar carId={started.launchCarId} />
-      {firstScreenShown && <BackgroundWork repository={started.repository} />}
+      <LaunchCar />
+      {firstScreenShown && <BackgroundWork repository={repository} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { cachedLaunchCar } from '@/lib/device/launch-cache';
+import { usePreferences } from '@/lib/preferences/store';
 import { routes } from '@/lib/routes';
 
 /** `/`, `tankful://` and Expo Go's `exp://host:port` with or without its `/--/`. */
@@ -24,9 +25,9 @@ export function redirectLaunch({ path, initial }: { path: string; initial: boole
 }
 
 /** Opens the launch car where the cache did not: in Expo Go, or when it was out of date. */
-export function LaunchCar({ carId }: { carId: string | null }): null {
+export function LaunchCar(): null {
   const pathname = usePathname();
-  const [launch] = useState(() => ({ from: pathname, to: pathname === useLaunch.getState().guess ? addressOf(carId) : pathname }));
+  const [launch] = useState(() => ({ from: pathname, to: pathname === useLaunch.getState().guess ? addressOf(usePreferences.getState().settings.launchCarId) : pathname }));
 
   useEffect(() => {
     if (launch.from === launch.to)

@@ -8,10 +8,8 @@ import { i18n, t } from '@/lib/i18n';
 import { loadPreferences } from '@/lib/preferences/store';
 import { logbookQuery, queryClient, refreshQueries } from '@/lib/queries';
 
-type Started = { repository: Repository; launchCarId: string | null };
-
 /** Everything that the first screen needs, and nothing else. */
-async function startUp(): Promise<Started> {
+async function startUp(): Promise<Repository> {
   // Until the settings are read, a failure speaks the phone's language.
   await i18n.changeLanguage(deviceLanguage());
   try {
@@ -26,7 +24,7 @@ async function startUp(): Promise<Started> {
       if (change.tables.has('settings') || change.tables.has('cars'))
         void loadPreferences(repository);
     });
-    return { repository, launchCarId };
+    return repository;
   }
   catch (error) {
     await closeRepository().catch(() => {});
@@ -34,6 +32,6 @@ async function startUp(): Promise<Started> {
   }
 }
 
-export function useStartUp(): UseQueryResult<Started> {
+export function useStartUp(): UseQueryResult<Repository> {
   return useQuery({ queryKey: ['start-up'], queryFn: startUp, retryOnMount: false });
 }

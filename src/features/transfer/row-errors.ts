@@ -24,7 +24,7 @@ export function inRow<T>(file: string, row: number, read: () => T): T {
     const [column, message] = Object.entries(error.fields)[0]!;
     const worded = WORDED.find(name => name === column);
     const problem = t('transfer.invalid', { column: worded ? t(`transfer.columns.${worded}`) : column });
-    const explains = [t('errors.tooLong'), t('errors.litresRange')].includes(message);
+    const explains = [t('errors.tooLong'), t('errors.nulCharacter'), t('errors.litresRange')].includes(message);
     throw rowError(file, row, explains ? t('transfer.because', { problem, reason: message }) : problem);
   }
 }

@@ -18,6 +18,9 @@ export async function saveFile(folder: PhotoFolder, bytes: Uint8Array): Promise<
   file.create();
   try {
     file.write(bytes);
+    // Android writes what fits and reports no error.
+    if (file.size !== bytes.length)
+      throw new Error('ENOSPC: the file was cut off');
   }
   catch (error) {
     // Half a file would go on taking the room that ran out.

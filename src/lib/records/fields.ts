@@ -15,7 +15,12 @@ export const number = z.number({ error: (issue): TextKey => (issue.input === nul
 export const positive = number.check(z.gt(0, says('errors.notPositive')));
 
 export const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
-export const text = z.string(says('errors.required')).check(z.minLength(1, says('errors.required')), z.maxLength(MAX_TEXT_LENGTH, says('errors.tooLong')));
+export const text = z.string(says('errors.required')).check(
+  z.minLength(1, says('errors.required')),
+  z.maxLength(MAX_TEXT_LENGTH, says('errors.tooLong')),
+  // SQLite would drop everything after it.
+  z.refine(value => !value.includes('\0'), says('errors.nulCharacter')),
+);
 export const moment = z.iso.datetime({ offset: true, ...says('errors.notDate') });
 export const day = z.iso.date(says('errors.notDate'));
 export const km = number.check(z.gte(0), z.lte(MAX_KM, says('errors.tooLarge')));

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useLargeText } from '@/components/ui/text-scale';
+import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
 
@@ -40,6 +41,8 @@ export function AddMenu({ carId }: { carId: string }): ReactNode {
     setOpen(next);
     unfolded.set(withTiming(Number(next), { duration: 140 }));
   }
+
+  useHardwareBack(open, () => show(false));
 
   function add(route: string): void {
     show(false);

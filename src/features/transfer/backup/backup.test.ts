@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { File } from 'expo-file-system';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { openMemoryRepository } from '@/lib/database/connection';
@@ -97,6 +98,7 @@ it.each([
   ['fillups.csv', text => text.replace('litres', 'liters'), 'Row 1 of fillups: the column litres is missing'],
   ['extras.csv', text => text.replace(',car,', ',van,'), 'Row 2 of extras: carId names van'],
   ['extras.csv', text => text.replace('机油', 'x'.repeat(2001)), 'at most 2,000 characters'],
+  ['extras.csv', text => text.replace('机油', '机\0油'), 'NUL character'],
   ['manifest.json', text => text.replace('"schemaVersion": 1', '"schemaVersion": 2'), 'newer version'],
   ['manifest.json', () => '{', 'manifest.json is damaged'],
   ['manifest.json', null, 'manifest.json is missing'],
@@ -119,6 +121,14 @@ it('refuses a backup without a named photo, and never writes one', async () => {
   await deleteFile(path);
   expect(await writeBackup(repository, readFile, () => {})).toBe(1);
   expect((await restored(await backupOf(repository, readFile))).attachments).toHaveLength(1);
+});
+
+it('restores nothing if a photo is written only in part', async () => {
+  const { repository, contents, zip } = await source();
+  const { write } = File.prototype;
+  const cutOff = jest.spyOn(File.prototype, 'write').mockImplementationOnce(bytes => write.call(cutOff.mock.contexts[0], bytes.subarray(1)));
+  await expect(restore(repository, zip)).rejects.toThrow('ENOSPC');
+  expect([await contentsOf(repository), (await storedFiles()).length]).toEqual([contents, 3]);
 });
 
 it('reads a backup zipped again in a folder, and gives an absent column its default', async () => {
