@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   plugins: [
     // Listed first, it runs last, after expo-notifications has added what it removes.
     './plugins/without-push.js',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-localization',
     '@react-native-community/datetimepicker',

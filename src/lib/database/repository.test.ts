@@ -46,8 +46,9 @@ it('enforces references, and keeps text as text', async () => {
 });
 
 it('reads every number back with the same bits, in the order of entry', async () => {
-  const real = (min, max) => fc.double({ min, max, noNaN: true });
-  await fc.assert(fc.asyncProperty(fc.array(fc.tuple(real(1e-9, 2e7), real(0.1, 500), real(1e-9, 1e15)), { minLength: 100 }), async (numbers) => {
+  const typed = fc.integer({ min: 1000, max: 5_000_000 }).chain(digits => fc.constantFrom(digits / 10_000, Math.ceil(digits / 10) / 1000, Math.ceil(digits / 10) * 0.001));
+  const real = (min, max) => fc.oneof(typed, fc.double({ min, max, noNaN: true }));
+  await fc.assert(fc.asyncProperty(fc.array(fc.tuple(real(1e-9, 2e7), real(0.1, 500), real(1e-9, 1e20)), { minLength: 100 }), async (numbers) => {
     const repository = await openMemoryRepository();
     const fillUps = numbers.map(([km, litres, unitPrice]) => aFillUp(km, litres, { unitPrice }));
     await insertLogbook(repository, { fillUps });

@@ -9,15 +9,21 @@ function toSql(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value as SqlValue;
 }
 
-/** Left to itself, SQLite may write a real into JSON with 15 digits. With 20 it reads back as the same bits. */
+/**
+ * Left to itself, SQLite may write a real into JSON with 15 digits, which changes it. Text of 20 digits
+ * is exact but slow to write, so a value that is exactly some thousandths, as typed ones are, goes as their count.
+ */
 function asJson({ name, kind }: Column): string {
-  return kind === 'number' ? `iif(${name} IS NULL, NULL, format('%!.20g', ${name}))` : name;
+  const thousandths = `CAST(${name} * 1000 + 0.5 AS INTEGER)`;
+  return kind === 'number' ? `iif(${thousandths} / 1000.0 <> ${name}, format('%!.20g', ${name}), ${thousandths})` : name;
 }
 
 function fromJson(value: unknown, kind: Column['kind']): unknown {
   if (value === null || kind === 'text')
     return value;
-  return kind === 'number' ? Number(value) : value === 1;
+  if (kind === 'boolean')
+    return value === 1;
+  return typeof value === 'number' ? value / 1000 : Number(value);
 }
 
 function rowsAsJson(table: Table, where: object): string {
