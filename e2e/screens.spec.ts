@@ -6,7 +6,7 @@ import { expect, test } from './support/app';
 
 const TEXTS = { en, zh };
 const IN_CAR = ['', 'fill-ups/new', 'running-cost', 'reminders', 'reminders/oil', 'mark-done/oil', 'odometer', 'maintenance/new', 'service-history', 'extras/new', 'edit'];
-const SCREENS = ['/', ...IN_CAR.map(path => `/cars/sample/${path}`), '/settings', '/currency', '/transfer/export', '/transfer/backup', '/transfer/import', '/cars/gone'];
+const SCREENS = ['/', ...IN_CAR.map(path => `/cars/sample/${path}`), '/settings', '/currency', '/transfer/export', '/transfer/backup', '/transfer/import', '/cars/gone', '/cars/sample/fill-ups/gone', '/_sitemap'];
 
 const LONG = { name: 'Grandmother’s very long-named estate car with the roof box', price: 30_000 };
 const CSV = 'Date;Odometer;Litres;Price;Station\n02/03/2005;10.000;30,5;1.234.567,50;A\n09/03/2005;10.500;35;63;B';
@@ -71,6 +71,15 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
       await app.fill({ [words.common.odometer]: 1, [words.fillUps.volume.L]: 'x' });
       await app.tap(words.common.save);
       await inspect('fill-up refused');
+
+      await page.goto('/cars/sample/maintenance/new');
+      await app.fill({ [words.maintenance.cost]: 1_234_567, [words.common.odometer]: 50_000 });
+      await app.tap(words.common.save);
+      await expect(app.button(words.common.save)).toBeHidden();
+      await page.goto('/cars/sample/service-history');
+      await app.tap(/1,234,567/);
+      await app.tap(words.common.delete);
+      await inspect('service deletion');
 
       await page.goto('/transfer/import');
       await app.choose(words.transfer.choose, [{ name: 'log.csv', bytes: CSV }]);

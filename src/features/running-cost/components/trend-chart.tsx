@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Trend } from '../chart-series';
 import { useTranslation } from 'react-i18next';
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { LineChart } from 'react-native-gifted-charts';
 import { useCardWidth } from '@/components/ui/card-width';
 import { useColor } from '@/components/ui/colors';
 import { Detail } from '@/components/ui/text';
