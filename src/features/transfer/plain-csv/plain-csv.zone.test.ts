@@ -92,6 +92,13 @@ it('asks what a file cannot settle, and follows the answers', async () => {
   expect([dayOf(row.date), row.totalCost]).toEqual(['2025-03-04', 1789]);
 });
 
+it.each(['.', ','])('asks about a three-decimal price beside readings grouped by the same "%s"', async (mark) => {
+  const text = 'date;odometer;litres;unit price\n2025-01-01;50.600;10;3.459'.replaceAll('.', mark);
+  await expect(rowsOf(text)).rejects.toThrow(`Row 2 of fillups`);
+  for (const answer of ['.', ','])
+    expect(await rowsOf(text, { answers: { 'mark log.csv': answer } })).toMatchObject([{ odometerKm: 50600, totalCost: answer === mark ? 34.59 : 34590 }]);
+});
+
 it('asks what a blank means in a full column that only says yes', async () => {
   const text = 'date,odometer,litres,total,加满\n2025-01-01,1000,40,320,是\n2025-01-09,1200,10,80,';
   await expect(rowsOf(text)).rejects.toThrow('blank in the column “加满”');

@@ -20,8 +20,9 @@ import { unguardText } from '../csv/text-cells';
 import { mapInSteps, stageOf } from '../progress';
 import { badCell, inRow, rowError } from '../row-errors';
 import { dateOrderOf, dayIn, momentOn, readDateCell } from './date-cells';
+import { decimalMarksOf } from './decimal-marks';
 import { flagsReader } from './flag-cells';
-import { decimalMarkOf, readDigits, splitNumber } from './number-cells';
+import { readDigits, splitNumber } from './number-cells';
 import { unitsOfSheet } from './sheet-units';
 
 /** A fill-up with where it came from. `timed` is false if its row gave only a day. */
@@ -67,10 +68,10 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
     return { number, cells, text, date: readDateCell(time ? `${text.replace(/ 0?0:00(?::00)?$/, '')} ${time}` : text) };
   }, stageOf(progress, 0, DATES_SHARE));
   const roles = moneyRoles(sheet, decide);
-  const mark = decimalMarkOf(sheet, roles.unitPrice, label, decide);
+  const marks = decimalMarksOf(sheet, roles.unitPrice, label, decide);
   const order = dateOrderOf(sheet.name, label, rows, format, decide);
   const readFlags = flagsReader(sheet, decide);
-  if (!mark || !order || !readFlags)
+  if (!marks || !order || !readFlags)
     return null;
 
   const units = unitsOfSheet(sheet, roles, settings);
@@ -80,7 +81,7 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
 
   function numberIn(cells: readonly string[], role: Role, column: string, volume?: VolumeUnit): number | null {
     const split = splitNumber(cellOf(cells, role));
-    const value = split ? readDigits(split.digits, mark!) : Number.NaN;
+    const value = split ? readDigits(split.digits, marks![role === 'odometerKm' ? 'odometer' : 'amounts']) : Number.NaN;
     const beside = split?.units;
     const inCents = (column === 'unitPrice' || column === 'totalCost') && units.inCents[column];
     const otherUnit = beside && ((beside.distance ?? units.distance) !== units.distance || (beside.volume ?? volume) !== volume || (beside.cents && !inCents));
