@@ -27,7 +27,7 @@ export function FormInput<V>({ form, name, label, invalid, onLeave, inputRef, cl
       ref={inputRef}
       aria-label={label}
       aria-invalid={invalid}
-      className={`rounded-lg border px-3 py-2 font-regular text-[1rem] text-ink tabular-nums ${props.multiline ? 'min-h-20' : 'min-h-12'} ${invalid ? 'border-overdue' : resting} ${className}`}
+      className={`rounded-lg border px-3 py-2 font-regular text-[1rem] text-ink ${props.multiline ? 'min-h-20' : 'min-h-12'} ${invalid ? 'border-overdue' : resting} ${className}`}
       placeholderTextColor={useColor('muted')}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}

@@ -36,7 +36,7 @@ export function NumberField<V>({ label, measure, unit, hint, derived, ...props }
         invalid={error !== undefined}
         value={cleared ? value.text : derived ?? value.text}
         placeholder={derived ?? props.placeholder}
-        className={derived && 'border-dashed bg-card'}
+        className={`tabular-nums ${derived ? 'border-dashed bg-card' : ''}`}
         inputMode={measure.decimals[1] === 0 ? 'numeric' : 'decimal'}
         // On iOS a return key would add a toolbar of its own to a number pad.
         enterKeyHint={Platform.OS === 'ios' ? undefined : 'next'}

@@ -5,9 +5,11 @@ import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { MAX_TEXT_SCALE } from './text-scale';
 
+/** Digits and no hyphen: Inter's tabular set also widens the one in "Fill-up". */
+const FIGURES = /^[^\d-]*\d[^-]*$/;
+
 const text = tv({
   variants: {
-    // Only where there are digits: Inter's tabular set also widens the hyphen in "Fill-up".
     figures: { true: 'tabular-nums' },
     size: { detail: 'text-sm', body: 'text-base', title: 'text-lg', large: 'text-2xl' },
     weight: { regular: 'font-regular', medium: 'font-emphasis', bold: 'font-strong' },
@@ -20,7 +22,7 @@ const text = tv({
 export type TextProps = NativeTextProps & Omit<VariantProps<typeof text>, 'figures'>;
 
 export function Text({ size, weight, color, className, ...props }: TextProps): ReactNode {
-  return <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} className={text({ size, weight, color, className, figures: typeof props.children === 'string' && /\d/.test(props.children) })} {...props} />;
+  return <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} className={text({ size, weight, color, className, figures: typeof props.children === 'string' && FIGURES.test(props.children) })} {...props} />;
 }
 
 /** Secondary text: small and grey unless told otherwise. */
