@@ -32,7 +32,6 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
         sheet.replaceSync(`:root { font-size: ${16 * scale}px; --spacing: 4px; --radius-lg: 8px; --radius-xl: 12px; --radius-2xl: 16px }`);
         document.adoptedStyleSheets.push(sheet);
       }, textScale);
-      await app.restoreSample(70, { ...sample, settings: { language } });
 
       async function inspect(name) {
         await page.evaluate(() => document.fonts.ready);
@@ -46,6 +45,7 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
         expect.soft([...overflowing, ...cutOff], name).toEqual([]);
       }
 
+      await app.restoreSample(70, { ...sample, settings: { language } });
       for (const [index, path] of SCREENS.entries()) {
         await page.goto(path);
         await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
@@ -72,7 +72,23 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
       await app.tap(words.common.save);
       await inspect('fill-up refused');
 
+      await page.goto('/cars/sample/fill-ups/new');
+      const amounts = { [words.fillUps.volume.L]: 40, [words.fillUps.total]: 320 };
+      await app.fill({ [words.common.odometer]: 50_900, ...amounts });
+      await app.tap(words.fillUps.missed, 'switch');
+      await app.tap(words.fillUps.saveAndAdd);
+      await expect(app.field(words.common.odometer)).toHaveValue('');
+      const [day, time] = await page.evaluate(() => new Date(Date.now() - 7_200_000).toLocaleString('sv').split(' '));
+      await app.fill({ [words.common.odometer]: 49_900, ...amounts, [words.common.date]: day, [words.common.time]: time.slice(0, 5) });
+      await app.tap(words.common.save);
+      await app.see(words.fillUps.gap.both);
+      await inspect('fill-up gap');
+
       await page.goto('/cars/sample/maintenance/new');
+      await app.choose(words.photos.library, [await app.photo(900, 700)]);
+      await app.tap(/^(Photo|照片) 1$/);
+      await inspect('service photo');
+      await app.tap(words.maintenance.close);
       await app.fill({ [words.maintenance.cost]: 1_234_567, [words.common.odometer]: 50_000 });
       await app.tap(words.common.save);
       await expect(app.button(words.common.save)).toBeHidden();
@@ -94,6 +110,26 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
       await app.choose(words.transfer.chooseAnother, [{ name: 'backup.zip', bytes: await backupOf(await sampleHistory(10)) }]);
       await expect(app.button(words.transfer.merge)).toBeVisible();
       await inspect('import backup');
+
+      await page.goto('/');
+      await app.tap(/^Options for|更多操作$/);
+      await app.tap(words.common.delete);
+      await app.see(words.cars.deleteMessage);
+      await app.tap(words.common.delete);
+      await app.see(words.garage.empty);
+      await inspect('empty garage');
+      await app.tap(words.cars.add);
+      await app.fill({ [words.cars.name]: 'Polo' });
+      await app.tap(words.common.save);
+      await app.seeFigure('—');
+      await inspect('empty dashboard');
+      await app.tap(words.reminders.title);
+      await inspect('empty reminders');
+      await app.tap(words.reminders.add);
+      await app.tap(words.itemTypes.oilChange, 'radio');
+      await app.tap(words.common.save);
+      await app.see(words.reminders.needTarget);
+      await inspect('empty preset');
     });
   });
 }
