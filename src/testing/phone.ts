@@ -8,6 +8,8 @@ function fresh() {
     cameraAllowed: true,
     /** What the photo picker returns next: `{ width, height }` each. */
     photos: [],
+    /** How long the picker takes to hand them over, in ms. */
+    pickerDelay: 0,
     resizes: [],
     roomForPhotos: true,
     /** What the document picker returns next: `{ name, bytes }` each. */

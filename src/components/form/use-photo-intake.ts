@@ -3,6 +3,7 @@ import type { PhotoFolder } from '@/lib/device/file-paths';
 import type { PhotoSource } from '@/lib/device/photos';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { deleteUnusedFiles } from '@/lib/database/unused-files';
 import { discardTemporary } from '@/lib/device/files';
 import { interruptedPhotos, keepPhoto, pickPhotos } from '@/lib/device/photos';
@@ -41,23 +42,26 @@ export function usePhotoIntake<V>(form: RecordForm<V>, name: string, folder: Pho
     return problem;
   }
 
-  async function take(picking: Promise<string[] | 'denied'> | string[]): Promise<void> {
+  // A picker hands its photos over some time after it has closed, so the wait starts when it opens.
+  async function take(picking: Promise<string[] | 'denied'> | string[]): Promise<boolean> {
+    setState({ busy: true, denied: false, problem: null });
+    let denied = false;
+    let problem: string | null;
     try {
       const uris = await picking;
-      if (uris === 'denied') {
-        setState({ busy: false, denied: true, problem: t('photos.denied') });
-      }
-      else if (uris.length > 0) {
-        setState({ busy: true, denied: false, problem: null });
-        setState({ busy: false, denied: false, problem: await form.holdSave(store(uris)) });
-      }
+      denied = uris === 'denied';
+      problem = uris === 'denied' ? t('photos.denied') : await store(uris);
     }
     catch (error) {
-      setState({ busy: false, denied: false, problem: describeError(error) });
+      problem = describeError(error);
     }
+    setState({ busy: false, denied, problem });
+    if (problem !== null)
+      AccessibilityInfo.announceForAccessibility(problem);
+    return problem === null;
   }
 
-  const open = useEffectEvent(() => void interruptedPhotos().then(take, () => {}));
+  const open = useEffectEvent(() => void interruptedPhotos().then(uris => uris.length > 0 && form.holdSave(take(uris)), () => {}));
   const close = useEffectEvent(() => {
     intakeRef.current.closed = true;
     if (intakeRef.current.stored.length > 0)
@@ -68,5 +72,5 @@ export function usePhotoIntake<V>(form: RecordForm<V>, name: string, folder: Pho
     return () => close();
   }, []);
 
-  return { ...state, pick: source => void take(pickPhotos(source, max - staying().length)) };
+  return { ...state, pick: source => form.holdSave(take(pickPhotos(source, max - staying().length))) };
 }

@@ -24,8 +24,8 @@ export type RecordForm<V> = {
   focus: (name: keyof V & string) => void;
   /** Runs a save or a delete, one at a time. A failure keeps the form open and shows why. */
   run: (action: FormAction<V>) => void;
-  /** Makes Save wait for a value that is still on its way, such as a photo being resized. */
-  holdSave: <T>(work: Promise<T>) => Promise<T>;
+  /** Makes Save wait for a value that is on its way, such as a photo. If it does not arrive, a waiting Save is called off. */
+  holdSave: (arrived: Promise<boolean>) => void;
   /** Starts over with other values, as the form for a next record. */
   restart: (values: V) => void;
 };
@@ -36,7 +36,7 @@ function createRecordForm<V>(api: AnyFormApi): RecordForm<V> {
   const fields = new Map<string, TextInput | null>();
   const status = createStore<Status>(() => ({ phase: 'editing', failure: null, focused: null, untouched: api.state.values }));
   let failed = false;
-  let pending: Promise<unknown> | undefined;
+  let arriving: Promise<boolean> | null = null;
 
   function clearErrors(): void {
     if (!failed)
@@ -72,8 +72,7 @@ function createRecordForm<V>(api: AnyFormApi): RecordForm<V> {
     clearErrors();
     status.setState({ phase: 'working' });
     try {
-      await pending;
-      const outcome = await action(api.state.values as V, await getRepository());
+      const outcome = await (arriving ?? true) && await action(api.state.values as V, await getRepository());
       status.setState({ phase: outcome ? 'finished' : 'editing' });
       if (outcome) {
         tickSaved();
@@ -93,9 +92,10 @@ function createRecordForm<V>(api: AnyFormApi): RecordForm<V> {
     setAll: values => Object.entries(values).forEach(([name, value]) => set(name, value)),
     focus: name => fields.get(name)?.focus(),
     run: action => void run(action),
-    holdSave(work) {
-      pending = work.catch(() => {});
-      return work;
+    holdSave(arrived) {
+      arriving = arrived.finally(() => {
+        arriving = null;
+      });
     },
     restart(values) {
       // The next render would put changed defaults back, and the old values with them.

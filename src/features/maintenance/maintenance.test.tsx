@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFormat } from '@/lib/format';
-import { field, fill, launchApp, pickDate, save, see, seeFigure, tap } from '@/testing/app';
+import { field, fill, launchApp, pause, pickDate, save, see, seeFigure, tap } from '@/testing/app';
 import { storedFiles } from '@/testing/device';
 import { phone } from '@/testing/phone';
 import { aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
@@ -80,6 +80,32 @@ it('refuses a photo that a full disk cut off', async () => {
   await tap('Take photo');
   await see(/^The storage is full/);
   expect(await storedFiles()).toEqual([]);
+});
+
+describe('a tap on Save while a photo is on its way', () => {
+  async function saveEarly(roomForPhotos) {
+    const repository = await open();
+    await newRecord();
+    Object.assign(phone, { photos: [{ width: 10, height: 10 }], pickerDelay: 5000, roomForPhotos });
+    await tap('Choose photo');
+    await save({ Cost: '600', Odometer: '11000' });
+    await pause(5000);
+    return repository;
+  }
+
+  it('waits for it', async () => {
+    const repository = await saveEarly(true);
+    await seeFigure('¥0.92/km');
+    expect(await repository.list('attachments')).toHaveLength(1);
+  });
+
+  it('stops to say that it could not be kept, and a second tap saves without it', async () => {
+    const repository = await saveEarly(false);
+    await see(/^The storage is full/);
+    expect(await repository.list('maintenance')).toEqual([]);
+    await save();
+    await seeFigure('¥0.92/km');
+  });
 });
 
 it('suggests earlier names, allows a free job, and starts the next reminder', async () => {

@@ -11,7 +11,11 @@ function mockPhotoFile(size, end = []) {
 
 jest.mock('expo-image-picker', () => {
   const { phone } = require('../phone');
-  const pick = async () => ({ canceled: phone.photos.length === 0, assets: phone.photos.length === 0 ? null : phone.photos.splice(0).map(size => mockPhotoFile(size)) });
+  async function pick() {
+    if (phone.pickerDelay > 0)
+      await new Promise(resolve => setTimeout(resolve, phone.pickerDelay));
+    return { canceled: phone.photos.length === 0, assets: phone.photos.length === 0 ? null : phone.photos.splice(0).map(size => mockPhotoFile(size)) };
+  }
   return {
     launchCameraAsync: pick,
     launchImageLibraryAsync: pick,
