@@ -80,8 +80,17 @@ test('a service with photos starts a reminder, and the next one completes it', a
   await app.choose('Choose photo', [await app.photo(300, 200), await app.photo(200, 300, 'olive')]);
   await app.tap('Photo 2');
   await app.see('Photo 2 of 2');
+  const shown = () => page.getByRole('img', { name: 'Photo 2 of 2' }).boundingBox();
+  const whole = await shown();
   await app.tap('Zoom in');
   await app.expectAccessible();
+  await page.mouse.move(20, 300);
+  await page.mouse.down();
+  await page.mouse.move(whole.width - 5, 300, { steps: 20 });
+  await page.mouse.up();
+  await expect.poll(shown).toMatchObject({ x: 0, width: whole.width * 2.5 });
+  await app.tap('Zoom out');
+  await expect.poll(shown).toEqual(whole);
   await app.tap('Next photo');
   await app.see('Photo 1 of 2');
   await app.tap('Close');

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { clamp } from 'es-toolkit/math';
+import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { StoredPhoto } from '@/components/stored-photo';
 
 const MAX_ZOOM = 5;
@@ -18,25 +18,28 @@ export function toggledZoom(zoom: number): number {
 /** Pinch or double-tap to zoom. A drag moves a zoomed photo, and otherwise turns the page. */
 export function ZoomablePhoto({ path, label, zoom, onZoom, onPage }: ZoomablePhotoProps): ReactNode {
   const { width, height } = useWindowDimensions();
-  const pinched = useSharedValue(1);
+  const scale = useSharedValue(zoom);
   const shift = useSharedValue({ x: 0, y: 0 });
   const grabbed = useSharedValue({ x: 0, y: 0 });
+  useEffect(() => scale.set(zoom), [scale, zoom]);
+  const inView = (x: number, y: number, at: number): { x: number; y: number } => {
+    'worklet';
+    const spare = (at - 1) / 2;
+    return { x: clamp(x, -width * spare, width * spare), y: clamp(y, -height * spare, height * spare) };
+  };
   const style = useAnimatedStyle(() => {
-    const { x, y } = zoom > 1 ? shift.get() : { x: 0, y: 0 };
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom * pinched.get() }] };
+    const { x, y } = inView(shift.get().x, shift.get().y, scale.get());
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
   });
-  const within = (value: number, size: number): number => clamp(value, -size * (zoom - 1) / 2, size * (zoom - 1) / 2);
 
-  const pinch = Gesture.Pinch().runOnJS(true).onUpdate(event => pinched.set(event.scale)).onEnd((event) => {
-    onZoom(clamp(zoom * event.scale, 1, MAX_ZOOM));
-    pinched.set(1);
-  });
+  const pinchedTo = (event: { scale: number }): number => clamp(zoom * event.scale, 1, MAX_ZOOM);
+  const pinch = Gesture.Pinch().runOnJS(true).onUpdate(event => scale.set(pinchedTo(event))).onEnd(event => onZoom(pinchedTo(event)));
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     // From where the drag began: on a phone, `get` may not yet show the last `set`.
-    .onBegin(() => grabbed.set(shift.get()))
-    .onUpdate(event => shift.set({ x: within(grabbed.get().x + event.translationX, width), y: within(grabbed.get().y + event.translationY, height) }))
+    .onBegin(() => grabbed.set(inView(shift.get().x, shift.get().y, zoom)))
+    .onUpdate(event => shift.set(inView(grabbed.get().x + event.translationX, grabbed.get().y + event.translationY, zoom)))
     .onEnd((event, completed) => {
       if (completed && zoom === 1 && Math.abs(event.translationX) > PAGE_SWIPE)
         onPage(event.translationX < 0 ? 1 : -1);
