@@ -7,7 +7,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const button = tv({
-  base: 'min-h-12 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-60',
+  base: 'min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-60',
   variants: {
     variant: { primary: 'bg-ink', outline: 'border border-line', danger: 'border border-line', plain: '' },
     disabled: { true: 'opacity-50' },

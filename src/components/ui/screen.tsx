@@ -27,7 +27,7 @@ export function Screen({ title, subtitle, root = false, actions, children }: Scr
   const titleSize = root ? 'large' : 'title';
   useEffect(reportScreenShown, []);
   return (
-    <View role="main" {...{ lang: i18n.language, accessibilityLanguage: i18n.language }} className="flex-1 bg-page" style={{ paddingTop: top }}>
+    <View role="main" {...{ lang: i18n.language }} className="flex-1 bg-page" style={{ paddingTop: top }}>
       <View className={`min-h-14 flex-row items-center gap-1 py-1 pr-2 ${root ? 'pl-4' : 'pl-1'}`}>
         {!root && <IconButton label={t('common.back')} glyph={ChevronLeft} onPress={goBack} />}
         <View className="flex-1">

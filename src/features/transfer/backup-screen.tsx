@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Screen, ScreenBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -16,7 +17,12 @@ export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const job = useJob();
   const [missing, setMissing] = useState(0);
-  const backUp = (): void => job.run(async (repository, progress) => setMissing(await shareFile(datedName('backup'), 'zip', write => writeBackup(repository, readFile, write, progress))));
+  const backUp = (): void => job.run(async (repository, progress) => {
+    const count = await shareFile(datedName('backup'), 'zip', write => writeBackup(repository, readFile, write, progress));
+    setMissing(count);
+    if (count > 0)
+      AccessibilityInfo.announceForAccessibility(t('transfer.photosLeftOut', { count }));
+  });
   return (
     <Screen title={t('settings.backUp')}>
       <ScreenBody>
