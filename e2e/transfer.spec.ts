@@ -70,6 +70,7 @@ test('check 11: a corrupted backup names the row and changes nothing', async ({ 
 test('check 12: a CSV export has a byte order mark and legible Chinese', async ({ page, app }) => {
   await app.base();
   await app.fillUp({ Odometer: 11000, Litres: 40, Total: 320, Note: '中石化, 高速' });
+  await app.seeFigure('¥0.64/km');
   await page.goto('/settings');
   await app.tap('Export CSV');
   const { name, bytes } = await app.download(/^Fill-ups/);
@@ -134,6 +135,7 @@ test('a full disk says so and loses nothing', async ({ playwright, baseURL }, { 
   await app.tap('Back');
   await app.tap(/^Test/);
   await app.fillUp({ Odometer: 11000, Litres: 45, Total: 360 });
+  await app.seeFigure('¥0.68/km');
   await page.reload();
   await app.seeFigure('¥0.68/km');
   await context.close();
