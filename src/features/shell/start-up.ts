@@ -16,8 +16,9 @@ async function startUp(): Promise<Repository> {
     // Named before the wait, so that its modules are evaluated while the database opens.
     const { launchCarId } = await getRepository().then(loadPreferences);
     const repository = await getRepository();
+    // Not waited for: the car's screen mounts while SQLite reads.
     if (launchCarId !== null)
-      await queryClient.prefetchQuery(logbookQuery(launchCarId));
+      void queryClient.prefetchQuery(logbookQuery(launchCarId));
     repository.subscribe((change) => {
       refreshQueries(change);
       // Deleting a car can reset the launch car.
