@@ -1,8 +1,11 @@
 import type { RecordForm } from './use-record-form';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { holdPage } from '@/lib/device/page-exit';
+import { goBack } from '@/lib/navigation';
 import { confirm } from '../ui/ask';
 import { useFormValue } from './use-record-form';
 
@@ -14,6 +17,7 @@ export function useLeaveGuard<V>(form: RecordForm<V>): void {
   const working = useStore(form.status, status => status.phase === 'working');
   const changed = useFormValue(form, values => JSON.stringify(values) !== JSON.stringify(untouched));
 
+  useEffect(() => (changed ? holdPage(goBack) : undefined), [changed]);
   usePreventRemove(changed || working, ({ data }) => {
     const { phase } = form.status.getState();
     if (phase === 'finished')

@@ -43,11 +43,14 @@ export async function keepPhoto(folder: PhotoFolder, uri: string): Promise<strin
   let image = await context.renderAsync();
   try {
     const { width, height } = image;
-    if (Math.max(width, height) > LONG_EDGE) {
-      const original = image;
-      image = await context.resize(width >= height ? { width: LONG_EDGE } : { height: LONG_EDGE }).renderAsync();
-      original.release();
-    }
+    // Transparent parts would turn black in the JPEG. Only the browser's manipulator can paint behind them.
+    if (Platform.OS === 'web')
+      context.extent({ width, height, backgroundColor: 'white' });
+    if (Math.max(width, height) > LONG_EDGE)
+      context.resize(width >= height ? { width: LONG_EDGE } : { height: LONG_EDGE });
+    const original = image;
+    image = await context.renderAsync();
+    original.release();
     const path = await adoptFile(folder, (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
     await refuseCutOff(path);
     return path;
