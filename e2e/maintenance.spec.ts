@@ -86,9 +86,12 @@ test('a service with photos starts a reminder, and the next one completes it', a
   await app.expectAccessible();
   await page.mouse.move(20, 300);
   await page.mouse.down();
-  await page.mouse.move(whole.width - 5, 300, { steps: 20 });
+  await page.mouse.move(whole.width - 5, 840, { steps: 20 });
   await page.mouse.up();
   await expect.poll(shown).toMatchObject({ x: 0, width: whole.width * 2.5 });
+  // The picture is centred in its box, and its top edge stops at the viewer's.
+  const zoomed = await shown();
+  expect(zoomed.y + (zoomed.height - zoomed.width * 1.5) / 2).toBeCloseTo(whole.y, 0);
   await app.tap('Zoom out');
   await expect.poll(shown).toEqual(whole);
   await app.tap('Next photo');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { StoredPhoto } from '@/components/stored-photo';
@@ -17,15 +17,18 @@ export function toggledZoom(zoom: number): number {
 
 /** Pinch or double-tap to zoom. A drag moves a zoomed photo, and otherwise turns the page. */
 export function ZoomablePhoto({ path, label, zoom, onZoom, onPage }: ZoomablePhotoProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
+  const [aspect, setAspect] = useState(1);
   const scale = useSharedValue(zoom);
   const shift = useSharedValue({ x: 0, y: 0 });
   const grabbed = useSharedValue({ x: 0, y: 0 });
   useEffect(() => scale.set(zoom), [scale, zoom]);
   const inView = (x: number, y: number, at: number): { x: number; y: number } => {
     'worklet';
-    const spare = (at - 1) / 2;
-    return { x: clamp(x, -width * spare, width * spare), y: clamp(y, -height * spare, height * spare) };
+    const shownWidth = Math.min(width, height * aspect) * at;
+    const spareX = Math.max(0, shownWidth - width) / 2;
+    const spareY = Math.max(0, shownWidth / aspect - height) / 2;
+    return { x: clamp(x, -spareX, spareX), y: clamp(y, -spareY, spareY) };
   };
   const style = useAnimatedStyle(() => {
     const { x, y } = inView(shift.get().x, shift.get().y, scale.get());
@@ -48,8 +51,10 @@ export function ZoomablePhoto({ path, label, zoom, onZoom, onPage }: ZoomablePho
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-      <View collapsable={false} className="flex-1 overflow-hidden">
-        <Animated.View pointerEvents="none" style={[{ flex: 1 }, style]}><StoredPhoto path={path} label={label} fit="contain" /></Animated.View>
+      <View collapsable={false} className="flex-1 overflow-hidden" onLayout={event => setFrame(event.nativeEvent.layout)}>
+        <Animated.View pointerEvents="none" style={[{ flex: 1 }, style]}>
+          <StoredPhoto path={path} label={label} fit="contain" onLoad={({ source }) => setAspect(source.width / source.height)} />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
