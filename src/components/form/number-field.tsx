@@ -17,10 +17,11 @@ export type NumberFieldProps<V> = FieldProps<V, NumberEntry> & {
   placeholder?: string;
   /** A value worked out from other fields. It fills the field for as long as nothing is typed there. */
   derived?: string;
+  onTyped?: () => void;
 };
 
 /** Read its value with `readEntry` and the same measure. */
-export function NumberField<V>({ label, measure, unit, hint, derived, ...props }: NumberFieldProps<V>): ReactNode {
+export function NumberField<V>({ label, measure, unit, hint, derived, onTyped, ...props }: NumberFieldProps<V>): ReactNode {
   const { t } = useTranslation();
   const { value, set, error, inputRef } = useFormField<V, NumberEntry>(props.form, props.name);
   // After the user deletes a derived value it waits as a placeholder, or it would spring back under their thumb.
@@ -46,6 +47,7 @@ export function NumberField<V>({ label, measure, unit, hint, derived, ...props }
         onChangeText={(text) => {
           setCleared(text === '');
           set({ text });
+          onTyped?.();
         }}
       />
     </FieldFrame>

@@ -22,8 +22,9 @@ import { useToday } from '@/lib/use-today';
 import { IntervalFields } from './components/interval-fields';
 import { askToDeleteReminder } from './reminder-actions';
 import { addReminder, editReminder } from './reminder-data';
-import { presetReminder, readReminderValues, reminderValues } from './reminder-values';
+import { presetValues, readReminderValues, reminderValues } from './reminder-values';
 import { askForAlerts } from './use-alert-permission';
+import { useSuggestions } from './use-suggestions';
 
 export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): ReactNode {
   const { t } = useTranslation();
@@ -33,12 +34,12 @@ export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): R
   const latestKm = latestOdometerKm(logbook);
   const form = useRecordForm(() => reminderValues(saved ?? { startDate: today, startOdometerKm: latestKm }, format));
   const itemType = useFormValue(form, values => values.itemType);
+  const suggest = useSuggestions(form, units);
 
   function chooseItem(item: ItemType): void {
-    if (saved || item === 'other')
-      return form.set('itemType', item === 'other' ? null : item);
-    const { leadDays: _days, leadKm: _km, ...preset } = reminderValues(presetReminder(logbook, item, today, format), format);
-    form.setAll(preset);
+    form.set('itemType', item === 'other' ? null : item);
+    if (!saved && item !== 'other')
+      suggest(presetValues(logbook, item, today, format));
   }
 
   const save: FormAction<ReminderValues> = async (values, repository) => {
@@ -60,7 +61,7 @@ export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): R
       <TextField form={form} name="title" label={t('reminders.titleField')} />
       <DayField form={form} name="dueDate" label={t('reminders.dueDate')} />
       <DistanceField form={form} name="dueOdometerKm" label={t('reminders.dueOdometer')} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
-      <IntervalFields form={form} />
+      <IntervalFields form={form} onTyped={suggest} />
       <FieldPair>
         <NumberField form={form} name="leadDays" label={t('reminders.lead')} unit={t('reminders.daysUnit')} measure={units.count} />
         <DistanceField form={form} name="leadKm" label={t('reminders.lead')} />

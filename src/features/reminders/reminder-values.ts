@@ -10,7 +10,7 @@ import { latestOdometerKm } from '@/lib/database/readings';
 import { dayOf } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { entryOf, readEntry } from '@/lib/number-entry';
-import { defaultLeadKm, dueAfter, presetInterval } from './presets';
+import { defaultLeadKm, presetInterval } from './presets';
 
 export type IntervalValues = Record<'repeatMonths' | 'repeatKm', NumberEntry>;
 type Unchanged = Pick<Reminder, 'title' | 'itemType' | 'dueDate' | 'startDate' | 'startOdometerKm'>;
@@ -43,7 +43,8 @@ export function readReminderValues(values: ReminderValues, units: Units): Partia
 }
 
 /** A repeating reminder for an item, counted from when it was last done, or else from now. */
-export function presetReminder(logbook: Logbook, itemType: ItemType, today: Day, format: Format): Partial<Reminder> {
+export function presetValues(logbook: Logbook, itemType: ItemType, today: Day, format: Format): Partial<ReminderValues> {
   const last = logbook.maintenance.findLast(record => record.itemType === itemType);
-  return { title: t(`itemTypes.${itemType}`), itemType, ...dueAfter(last ? dayOf(last.date) : today, last?.odometerKm ?? latestOdometerKm(logbook), presetInterval(itemType, format)) };
+  const start = { startDate: last ? dayOf(last.date) : today, startOdometerKm: last?.odometerKm ?? latestOdometerKm(logbook) };
+  return { title: t(`itemTypes.${itemType}`), ...start, ...intervalValues(presetInterval(itemType, format), format.units) };
 }

@@ -7,11 +7,11 @@ import { NumberField } from '@/components/form/number-field';
 import { DistanceField } from '@/components/form/unit-fields';
 import { useFormat } from '@/lib/preferences/store';
 
-export function IntervalFields<V extends IntervalValues>(props: { form: RecordForm<V> }): ReactNode {
+export function IntervalFields<V extends IntervalValues>(props: { form: RecordForm<V>; onTyped?: () => void }): ReactNode {
   const form = props.form as unknown as RecordForm<IntervalValues>;
   const { t } = useTranslation();
   const { units } = useFormat();
-  const shared = { form, label: t('reminders.repeat'), placeholder: t('common.optional') };
+  const shared = { form, onTyped: props.onTyped, label: t('reminders.repeat'), placeholder: t('common.optional') };
   return (
     <FieldPair>
       <NumberField {...shared} name="repeatMonths" unit={t('reminders.monthsUnit')} measure={units.count} />

@@ -7,6 +7,7 @@ import { attempt } from '@/components/attempt';
 import { Chip } from '@/components/ui/chip';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Detail, Text } from '@/components/ui/text';
+import { dayOf } from '@/lib/dates';
 import { goTo } from '@/lib/navigation';
 import { useFormat } from '@/lib/preferences/store';
 import { routes } from '@/lib/routes';
@@ -23,7 +24,7 @@ export function ReminderCard({ outlook, today }: { outlook: Outlook; today: Day 
     t('reminders.dueAt', { target: describeTarget(reminder, format) }),
     describePace(outlook, today, format),
     interval && t('reminders.every', { interval }),
-    reminder.snoozedUntil && t('reminders.alertsAgain', { day: format.day(reminder.snoozedUntil) }),
+    reminder.snoozedUntil !== null && dayOf(reminder.snoozedUntil) >= today && t('reminders.alertsAgain', { day: format.day(reminder.snoozedUntil) }),
   ];
   const left = describeLeft(outlook, format);
   return (
