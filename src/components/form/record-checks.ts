@@ -1,5 +1,7 @@
-import type { Logbook } from '@/lib/database/logbook';
+import type { Dated, Logbook } from '@/lib/database/logbook';
 import type { Moment } from '@/lib/dates';
+import type { Format } from '@/lib/format';
+import { countBefore } from '@/lib/database/logbook';
 import { latestOdometerKm } from '@/lib/database/readings';
 import { instantOf } from '@/lib/dates';
 import { InputError } from '@/lib/errors';
@@ -8,6 +10,7 @@ import { usePreferences } from '@/lib/preferences/store';
 import { confirm } from '../ui/ask';
 
 const FAR_KM = 10_000;
+const OUT_OF_LINE_KM = 2000;
 
 /** A rule of forms alone: a backup from a phone with a wrong clock must still restore. */
 export function refuseFuture(date: Moment): void {
@@ -15,16 +18,35 @@ export function refuseFuture(date: Moment): void {
     throw new InputError({ date: t('errors.future') });
 }
 
-/** Asks about a reading far beyond the car's latest, which is most often a digit too many. False if the user wants to correct it. */
-export async function confirmReading(logbook: Logbook, km: number | null): Promise<boolean> {
+type Dating = { date: Moment; id?: string };
+
+/** Names a fill-up or service next to that date which the reading contradicts by more than a slip of the day could explain. */
+function contradiction({ fillUps, maintenance }: Logbook, km: number, { date, id }: Dating, { distance, day }: Format): string | null {
+  const counts = (other: Dated): boolean => other.odometerKm !== null && other.id !== id;
+  for (const records of [fillUps, maintenance] as (readonly Dated[])[]) {
+    const split = countBefore(records, other => instantOf(other.date) <= instantOf(date));
+    const [earlier, later] = [records.slice(0, split).findLast(counts), records.slice(split).find(counts)];
+    const other = [earlier && earlier.odometerKm! - km > OUT_OF_LINE_KM && earlier, later && km - later.odometerKm! > OUT_OF_LINE_KM && later].find(Boolean);
+    if (other)
+      return t(other === earlier ? 'form.belowEarlier' : 'form.aboveLater', { reading: distance(other.odometerKm!), day: day(other.date) });
+  }
+  return null;
+}
+
+/** False if the user wants to correct the reading. */
+export function askAboutReading(km: number, doubt: string): Promise<boolean> {
+  const reading = usePreferences.getState().format.distance(km);
+  return confirm({ title: t('form.readingTitle', { reading }), message: doubt, action: t('form.readingSave'), cancelLabel: t('form.readingFix') });
+}
+
+/** Asks about a reading far beyond the car's latest, or out of line with its date: most often a digit too many or too few. */
+export async function confirmReading(logbook: Logbook, km: number | null, dating?: Dating): Promise<boolean> {
   const latest = latestOdometerKm(logbook);
-  if (km === null || latest === null || km - latest <= FAR_KM)
+  if (km === null || latest === null)
     return true;
-  const { distance } = usePreferences.getState().format;
-  return confirm({
-    title: t('form.farReadingTitle', { reading: distance(km) }),
-    message: t('form.farReadingMessage', { gap: distance(km - latest), latest: distance(latest) }),
-    action: t('form.farReadingSave'),
-    cancelLabel: t('form.farReadingFix'),
-  });
+  const { format } = usePreferences.getState();
+  const doubt = km - latest > FAR_KM
+    ? t('form.farBeyond', { gap: format.distance(km - latest), latest: format.distance(latest) })
+    : dating && contradiction(logbook, km, dating, format);
+  return !doubt || askAboutReading(km, doubt);
 }

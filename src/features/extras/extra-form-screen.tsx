@@ -10,6 +10,7 @@ import { confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { TextField } from '@/components/form/text-field';
 import { DistanceField, MoneyField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
+import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { entryOf, readEntry } from '@/lib/number-entry';
@@ -46,9 +47,12 @@ export function ExtraFormScreen({ logbook, saved }: RecordProps<Extra>): ReactNo
           odometerKm: readEntry(values.odometerKm, units.distance),
           note: trimmedOrNull(values.note),
         });
-        if (!await confirmReading(logbook, extra.odometerKm))
+        if (!await confirmReading(logbook, extra.odometerKm, extra))
           return false;
-        await (saved ? repository.update('extras', saved.id, extra) : repository.insert('extras', extra));
+        await repository.transaction(async (tx) => {
+          await (saved ? tx.update('extras', saved.id, extra) : tx.insert('extras', extra));
+          await correctCopiedReadings(tx, extra.carId, saved?.odometerKm, extra.odometerKm);
+        });
         return true;
       }}
     >

@@ -2,6 +2,7 @@ import type { Tank } from './consumption';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';
+import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { InputError, UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { consumptionOf } from './consumption';
@@ -28,6 +29,7 @@ export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, star
       throw new InputError({ odometerKm: problem });
 
     await (saved ? tx.update('fillUps', saved.id, fillUp) : tx.insert('fillUps', fillUp));
+    await correctCopiedReadings(tx, fillUp.carId, saved?.odometerKm, fillUp.odometerKm);
     if (startHere)
       await tx.update('cars', fillUp.carId, { initialOdometerKm: null });
     if (gapAfter !== undefined && place.next)

@@ -167,3 +167,27 @@ it('offers to mark the gap after an old receipt, and keeps a gap whose mark is d
   expect(await marks()).toEqual([false, true, false]);
   await see('8.0 L/100km');
 });
+
+it('offers the pump\'s price after a discount, also once that fill-up is edited', async () => {
+  const repository = await open();
+  await tap('Fill-up');
+  await save({ 'Odometer': '10800', 'Litres': '25.48', 'Unit price': '7.85', 'Total': '180' });
+  await tap(/^I got a discount/);
+  await tap(/^25.48 L/);
+  await save({ Total: '185' });
+  await tap('Fill-up');
+  await tap('Last: ¥7.85/L');
+  await save({ Odometer: '11300', Litres: '40' });
+  expect((await repository.list('fillUps')).slice(2)).toMatchObject([{ unitPrice: 185 / 25.48 }, { totalCost: 314, priceBeforeDiscount: null }]);
+});
+
+it('asks before adding a trip across a missed fill-up', async () => {
+  const repository = await open();
+  await tap('Fill-up');
+  await tap('Use trip');
+  await tap('Missed the previous fill-up', 'switch');
+  await save({ Trip: '500', Litres: '40', Total: '320' });
+  await see('Is 11,000 km right?');
+  await tap('Correct it');
+  expect(await repository.list('fillUps')).toHaveLength(2);
+});

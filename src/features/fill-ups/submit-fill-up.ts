@@ -4,13 +4,14 @@ import type { Logbook } from '@/lib/database/logbook';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';
-import { confirmReading, refuseFuture } from '@/components/form/record-checks';
+import { askAboutReading, confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { ask } from '@/components/ui/ask';
 import { toast } from '@/components/ui/toast';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { InputError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
+import { readEntry } from '@/lib/number-entry';
 import { trimmedOrNull } from '@/lib/records/fields';
 import { parseRow } from '@/lib/records/tables';
 import { saveFillUp } from './fill-up-data';
@@ -45,8 +46,10 @@ export async function submitFillUp(repository: Repository, { logbook, saved, for
   if (!amounts)
     return false;
   const { date, isFull, missedPrevious } = values;
-  const fillUp = parseRow('fillUps', { id: newId(), carId: logbook.car.id, createdAt: now(), ...saved, ...amounts, date, odometerKm, isFull, missedPrevious, note: trimmedOrNull(values.note) });
-  if (!await confirmReading(logbook, fillUp.odometerKm))
+  // A price that is worked out although one was typed, now or before, is what a discount left.
+  const priceBeforeDiscount = amounts.derived === 'unitPrice' ? readEntry(values.unitPrice, format.units.price) ?? saved?.priceBeforeDiscount : null;
+  const fillUp = parseRow('fillUps', { id: newId(), carId: logbook.car.id, createdAt: now(), ...saved, ...amounts, priceBeforeDiscount, date, odometerKm, isFull, missedPrevious, note: trimmedOrNull(values.note) });
+  if (!await (values.byTrip && missedPrevious ? askAboutReading(fillUp.odometerKm, t('fillUps.tripAfterMissed')) : confirmReading(logbook, fillUp.odometerKm)))
     return false;
   const gaps = !saved && place.next?.missedPrevious
     ? await askWhatIsStillMissing(fillUp, place.previous, place.next, format)

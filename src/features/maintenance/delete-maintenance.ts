@@ -1,22 +1,26 @@
+import type { Undoing } from './maintenance-data';
 import type { Repository } from '@/lib/database/repository';
 import type { Maintenance } from '@/lib/records/maintenance';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/lib/i18n';
 import { deleteMaintenance } from './maintenance-data';
-import { reopenableFrom } from './mistaken-completion';
+import { countedFrom, reopenableFrom } from './reminder-mistakes';
 
 /** False if the user thinks better of it. */
 export async function askToDeleteMaintenance(repository: Repository, record: Maintenance): Promise<boolean> {
-  const completed = reopenableFrom((await repository.logbook(record.carId))?.reminders ?? [], record);
-  const plain = { value: false, label: t('common.delete'), danger: true };
-  const reopen = await ask({
+  const reminders = (await repository.logbook(record.carId))?.reminders ?? [];
+  const reopens = reopenableFrom(reminders, record);
+  const removes = reopens ? undefined : countedFrom(reminders, record);
+  const undoing = await ask<Undoing>({
     title: t('maintenance.deleteTitle'),
     message: t('maintenance.deleteMessage'),
-    choices: completed
-      ? [{ value: true, label: t('maintenance.deleteAndReopen', { title: completed.title }), danger: true }, { ...plain, detail: t('maintenance.staysDone') }]
-      : [plain],
+    choices: [
+      ...reopens ? [{ value: { reopens }, label: t('maintenance.deleteAndReopen', { title: reopens.title }), danger: true }] : [],
+      ...removes ? [{ value: { removes }, label: t('maintenance.deleteAndRemove', { title: removes.title }), danger: true }] : [],
+      { value: {}, label: t('common.delete'), detail: reopens ? t('maintenance.staysDone') : removes && t('maintenance.staysOpen'), danger: true },
+    ],
   });
-  if (reopen !== null)
-    await deleteMaintenance(repository, record.id, reopen ? completed : null);
-  return reopen !== null;
+  if (undoing)
+    await deleteMaintenance(repository, record.id, undoing);
+  return undoing !== null;
 }

@@ -5,6 +5,7 @@ import type { Transaction } from '@/lib/database/store';
 import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
 import { completeReminder, recountReminder, startReminder, undoCompletion } from '@/features/reminders/reminder-data';
+import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { transactionWithFiles } from '@/lib/database/unused-files';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
@@ -13,13 +14,14 @@ import { t } from '@/lib/i18n';
 import { isSet } from './intervals';
 import { isReminderFor, itemName, itemOfReminder } from './items';
 
-type SaveOptions = {
+/** What a record did by mistake: the reminder that it completed, or the one that it started. */
+export type Undoing = { reopens?: Reminder; removes?: Reminder };
+
+type SaveOptions = Undoing & {
   /** The record as it was, for an edit. */
   saved: Maintenance | null;
   photos: readonly string[];
   completes?: Reminder | null;
-  /** The reminder that the record completed by mistake. */
-  reopens?: Reminder | null;
   next?: (Interval & { leadKm: number }) | null;
 };
 
@@ -41,15 +43,22 @@ async function correctRecord(tx: Transaction, before: Maintenance, after: Mainte
     if (completed.some(({ id }) => id === reminder.previousId) || isReminderFor(before, reminder))
       await recountReminder(tx, reminder, before, after);
   }
+  await correctCopiedReadings(tx, after.carId, before.odometerKm, after.odometerKm);
+}
+
+async function undo(tx: Transaction, { reopens, removes }: Undoing): Promise<void> {
+  if (reopens)
+    await undoCompletion(tx, reopens.id);
+  if (removes)
+    await tx.delete('reminders', removes.id);
 }
 
 /** The record, its photos and what it does to reminders, all or nothing. */
-export function saveMaintenance(repository: Repository, record: Maintenance, { saved, photos, completes, reopens, next }: SaveOptions): Promise<void> {
+export function saveMaintenance(repository: Repository, record: Maintenance, { saved, photos, completes, next, ...undoing }: SaveOptions): Promise<void> {
   return transactionWithFiles(repository, async (tx) => {
     if (next && !isSet(next))
       throw new InputError({ repeatMonths: t('maintenance.needInterval') });
-    if (reopens)
-      await undoCompletion(tx, reopens.id);
+    await undo(tx, undoing);
     await (saved ? correctRecord(tx, saved, record) : tx.insert('maintenance', record));
     await setPhotos(tx, record.id, photos);
     if (completes)
@@ -59,11 +68,9 @@ export function saveMaintenance(repository: Repository, record: Maintenance, { s
   });
 }
 
-/** `reopens` is the reminder that the record completed, if the job is still to be done. */
-export function deleteMaintenance(repository: Repository, id: string, reopens: Reminder | null): Promise<void> {
+export function deleteMaintenance(repository: Repository, id: string, undoing: Undoing): Promise<void> {
   return transactionWithFiles(repository, async (tx) => {
-    if (reopens)
-      await undoCompletion(tx, reopens.id);
+    await undo(tx, undoing);
     await tx.delete('maintenance', id);
   });
 }

@@ -9,7 +9,8 @@ import { describeLastDone } from './last-done';
 
 const format = createFormat({ distanceUnit: 'km', volumeUnit: 'L', currency: '¥' });
 const on = (day, odometerKm) => ({ date: `${day}T12:00:00Z`, odometerKm });
-const open = (parts = {}) => launchApp({ url: '/cars/car', seed: repository => insertLogbook(repository, { fillUps: [aFillUp(10000), aFillUp(10500)], ...parts }) });
+const fillUps = [on('2025-08-01', 10000), on('2025-08-15', 10500)].map(({ odometerKm, date }) => aFillUp(odometerKm, 40, { date }));
+const open = (parts = {}) => launchApp({ url: '/cars/car', seed: repository => insertLogbook(repository, { fillUps, ...parts }) });
 
 async function newRecord() {
   await tap('Add');
@@ -231,4 +232,32 @@ it('makes the linked record from Mark done', async () => {
   await seeFigure('¥1.00/km');
   expect(screen.queryByText('Due')).toBeNull();
   expect(await repository.list('maintenance')).toMatchObject([{ itemType: 'oilChange', odometerKm: 10500, id: (await repository.list('reminders'))[0].maintenanceId }]);
+});
+
+describe('the reminder that a service started', () => {
+  async function openService() {
+    const repository = await open();
+    await newRecord();
+    await tap('Create next reminder', 'switch');
+    await save({ Cost: '300', Odometer: '10900' });
+    await tap(/^Oil change/);
+    return repository;
+  }
+
+  it.each([[/^Delete with its reminder/, 0], [/The reminder stays/, 1]])('can go with the service: %s', async (answer, left) => {
+    const repository = await openService();
+    await tap('Delete');
+    await tap(answer);
+    expect(await repository.list('maintenance')).toEqual([]);
+    expect(await repository.list('reminders')).toHaveLength(left);
+  });
+
+  it('can make way for another when the item was wrong', async () => {
+    const repository = await openService();
+    await tap('Tyres', 'radio');
+    await tap('Create next reminder', 'switch');
+    await save();
+    await tap('Remove it');
+    expect(await repository.list('reminders')).toMatchObject([{ title: 'Tyres', dueOdometerKm: 60900 }]);
+  });
 });

@@ -37,7 +37,7 @@ function MarkDoneForm({ logbook, reminder }: LogbookProps & { reminder: Reminder
       onSave={async (values, repository) => {
         refuseFuture(values.date);
         const odometerKm = parseColumn('maintenance', 'odometerKm', readEntry(values.odometerKm, units.distance));
-        if (!await confirmReading(logbook, odometerKm))
+        if (!await confirmReading(logbook, odometerKm, values))
           return false;
         await markDone(repository, reminder, { date: values.date, odometerKm }, values.withRecord ? { cost: readEntry(values.cost, units.money), shop: trimmedOrNull(values.shop) } : null);
         toast(t('maintenance.markedDone'));

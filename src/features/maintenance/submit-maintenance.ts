@@ -1,5 +1,6 @@
+import type { Undoing } from './maintenance-data';
 import type { MaintenanceValues } from './maintenance-values';
-import type { MistakenCompletion } from './mistaken-completion';
+import type { Mistake } from './reminder-mistakes';
 import type { RecordProps } from '@/components/with-logbook';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
@@ -18,13 +19,13 @@ import { parseRow } from '@/lib/records/tables';
 import { followUpOf } from './follow-up';
 import { saveMaintenance } from './maintenance-data';
 import { readService } from './maintenance-values';
-import { mistakenCompletion } from './mistaken-completion';
+import { mistakeIn } from './reminder-mistakes';
 
-function askToReopen({ reminder: { title }, because }: MistakenCompletion): Promise<boolean | null> {
-  return ask({
-    title: t('maintenance.reopen.title', { title }),
-    message: t(`maintenance.reopen.${because}`),
-    choices: [{ value: true, label: t('maintenance.reopen.yes') }, { value: false, label: t('maintenance.reopen.no') }],
+function askToUndo({ reminder, remedy, because }: Mistake): Promise<Undoing | null> {
+  return ask<Undoing>({
+    title: t(`maintenance.${remedy}.title`, { title: reminder.title }),
+    message: t(`maintenance.because.${because}`),
+    choices: [{ value: { [remedy]: reminder }, label: t(`maintenance.${remedy}.yes`) }, { value: {}, label: t(`maintenance.${remedy}.no`) }],
   });
 }
 
@@ -35,18 +36,18 @@ export async function submitMaintenance(repository: Repository, { logbook, saved
   const service = readService(values, saved, units);
   const paid = { cost: readEntry(values.cost, units.money), shop: trimmedOrNull(values.shop), notes: trimmedOrNull(values.notes) };
   const record = parseRow('maintenance', { ...service, ...paid, id: saved?.id ?? newId(), carId: logbook.car.id, createdAt: saved?.createdAt ?? now() });
-  if (!await confirmReading(logbook, record.odometerKm))
+  if (!await confirmReading(logbook, record.odometerKm, record))
     return false;
 
-  const mistaken = saved && mistakenCompletion(logbook, saved, record);
-  const reopen = mistaken !== null && await askToReopen(mistaken);
-  if (reopen === null)
+  const mistake = saved && mistakeIn(logbook, saved, record);
+  const undoing = mistake ? await askToUndo(mistake) : {};
+  if (!undoing)
     return false;
 
   const offers = followUpOf(logbook, service, format);
   const completes = (offers.doubtful ? values.completeAnyway : values.complete) ? offers.completes : null;
   const next = offers.next && values.remind ? { ...readInterval(values, units), leadKm: defaultLeadKm(format) } : null;
-  await saveMaintenance(repository, record, { saved, photos: values.photos, completes, reopens: reopen ? mistaken?.reminder : null, next });
+  await saveMaintenance(repository, record, { saved, photos: values.photos, completes, next, ...undoing });
   if (next)
     void askForAlerts(repository);
   return true;

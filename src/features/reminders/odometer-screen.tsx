@@ -9,6 +9,7 @@ import { DistanceField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { confirmDelete } from '@/components/ui/ask';
 import { Detail } from '@/components/ui/text';
+import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { highestRecordedKm, latestOdometerKm } from '@/lib/database/readings';
 import { now } from '@/lib/dates';
 import { InputError } from '@/lib/errors';
@@ -40,7 +41,11 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
     }
     if (!await confirmReading(logbook, readingKm))
       return false;
-    await repository.update('cars', car.id, { readingKm, readingDate: now() });
+    await repository.transaction(async (tx) => {
+      await tx.update('cars', car.id, { readingKm, readingDate: now() });
+      if (readingKm < (car.readingKm ?? 0))
+        await correctCopiedReadings(tx, car.id, car.readingKm, readingKm);
+    });
     return true;
   };
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { localDate } from '@/lib/dates';
-import { launchApp, pause, restartApp, save, see, tap } from '@/testing/app';
+import { fill, launchApp, pause, pickDate, restartApp, save, see, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { aFillUp, aReminder, insertLogbook } from '@/testing/records';
 
@@ -86,4 +86,71 @@ it.each([['car', 'Reminders'], ['deleted', 'Garage']])('a tapped alert for %s op
   await pause(1000);
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   expect(phone.notifications.lastResponse).toBeNull();
+});
+
+describe('the reminder form', () => {
+  async function add() {
+    const repository = await open([], '/cars/car/reminders');
+    jest.setSystemTime(localDate('2026-03-01', '12:00'));
+    await tap('Add reminder');
+    return repository;
+  }
+
+  it('counts a preset\'s targets from the interval as changed', async () => {
+    const repository = await add();
+    await tap('Tyres', 'radio');
+    await tap('Oil change', 'radio');
+    await fill({ 'Repeat \\(months': '99999999', 'Repeat \\(km': '' });
+    await save({ 'Repeat \\(months': '12', 'Repeat \\(km': '10000' });
+    expect(await repository.list('reminders')).toMatchObject([{ title: 'Oil change', dueDate: '2027-03-01', dueOdometerKm: 24000 }]);
+  });
+
+  it('keeps what was typed when a preset is tapped', async () => {
+    const repository = await add();
+    await fill({ 'Title': 'Winter tyres', 'Due odometer': '20000' });
+    await tap('Tyres', 'radio');
+    await save();
+    expect(await repository.list('reminders')).toMatchObject([{ title: 'Winter tyres', itemType: 'tyres', dueOdometerKm: 20000, dueDate: '2030-03-01', repeatKm: 50000 }]);
+  });
+
+  it.each([
+    [{ dueDate: '2026-09-01', dueOdometerKm: 19000 }, '12', '8000', { dueDate: '2027-03-01', dueOdometerKm: 22000 }],
+    [{ dueDate: '2026-09-01', dueOdometerKm: 19000 }, '', '', { dueDate: '2026-09-01', dueOdometerKm: 19000, repeatKm: null }],
+    [{ dueDate: '2026-08-15', dueOdometerKm: 18000 }, '12', '8000', { dueDate: '2026-08-15', dueOdometerKm: 18000, repeatKm: 8000 }],
+  ])('moves a saved target only if it was counted, and has an interval still: %j, %s, %s', async (targets, months, km, expected) => {
+    const repository = await open([aReminder({ id: 'oil', startDate: '2026-03-01', startOdometerKm: 14000, repeatMonths: 6, repeatKm: 5000, ...targets })], '/cars/car/reminders/oil');
+    await fill({ 'Repeat \\(months': '1', 'Repeat \\(km': '5' });
+    await save({ 'Repeat \\(months': months, 'Repeat \\(km': km });
+    expect(await repository.get('reminders', 'oil')).toMatchObject(expected);
+  });
+});
+
+it('asks about a reading with a digit too few at Mark done', async () => {
+  await open([aReminder({ id: 'oil', dueOdometerKm: 14200, repeatKm: 5000 })], '/cars/car/mark-done/oil');
+  await save({ Odometer: '1410' });
+  await see(/^An earlier record, of .*, already has 14,000 km/);
+});
+
+it('asks about the latest reading on a job dated long before it', async () => {
+  await launchApp({ url: '/cars/car/mark-done/oil', seed: repository => insertLogbook(repository, { fillUps: [aFillUp(11000), aFillUp(14000)], reminders: [aReminder({ id: 'oil', dueOdometerKm: 9000 })] }) });
+  await pickDate('Date', localDate('2000-12-01'));
+  await save();
+  await see(/^A later record, of .*, has only 11,000 km/);
+});
+
+it('corrects a reading that Mark done took from a mistyped fill-up', async () => {
+  const repository = await open([aReminder({ dueOdometerKm: 12000, repeatKm: 5000 })], '/cars/car');
+  await tap('Reminders');
+  await tap('Mark done');
+  await save();
+  await tap('Back');
+  await tap(/^40 L/);
+  await save({ Odometer: '11400' });
+  expect(await repository.list('reminders')).toMatchObject([{ doneOdometerKm: 11400 }, { startOdometerKm: 11400, dueOdometerKm: 16400 }]);
+});
+
+it('stops naming a snooze that has passed', async () => {
+  await open([aReminder({ dueOdometerKm: 13000, snoozedUntil: '2020-01-01T09:00:00Z' })], '/cars/car/reminders');
+  await see('Overdue');
+  expect(screen.queryByText(/^Alerts again/)).toBeNull();
 });

@@ -16,7 +16,7 @@ const MIGRATIONS = [`
     id TEXT PRIMARY KEY, carId TEXT NOT NULL REFERENCES cars ON DELETE CASCADE,
     date TEXT NOT NULL, odometerKm REAL NOT NULL, litres REAL NOT NULL, unitPrice REAL NOT NULL,
     totalCost REAL NOT NULL, derived TEXT, isFull INTEGER NOT NULL, missedPrevious INTEGER NOT NULL,
-    note TEXT, createdAt TEXT NOT NULL
+    note TEXT, createdAt TEXT NOT NULL, priceBeforeDiscount REAL
   ) STRICT;
   CREATE INDEX fillUpsByCar ON fillUps (carId);
 

@@ -17,6 +17,8 @@ export const fillUpSchema = z.object({
   missedPrevious: flag(false),
   note: optional(text),
   createdAt: moment,
+  /** What the pump showed, if `unitPrice` is what a discount left. The next fill-up offers it. */
+  priceBeforeDiscount: optional(positive),
 });
 
 export type FillUp = z.output<typeof fillUpSchema>;

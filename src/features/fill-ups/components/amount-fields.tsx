@@ -22,7 +22,8 @@ export function AmountFields({ form, preview: { amounts, place } }: { form: Reco
   const format = useFormat();
   const { labels, units } = format;
   const measures = amountMeasures(units);
-  const lastPrice = (place.previous ?? place.next)?.unitPrice;
+  const last = place.previous ?? place.next;
+  const lastPrice = last?.priceBeforeDiscount ?? last?.unitPrice;
 
   function shownText(name: Amount, stored: number): string {
     const decimals = name === 'unitPrice' || (name === 'litres' && labels.volume === 'gal') ? PRICE_DECIMALS : 2;

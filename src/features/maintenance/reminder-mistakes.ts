@@ -1,0 +1,38 @@
+import type { Undoing } from './maintenance-data';
+import type { Logbook } from '@/lib/database/logbook';
+import type { Maintenance } from '@/lib/records/maintenance';
+import type { Reminder } from '@/lib/records/reminder';
+import { canReopen } from '@/features/reminders/succession';
+import { dayOf, instantOf } from '@/lib/dates';
+import { isReminderFor, itemKey, recordsByItem } from './items';
+
+/** A reminder that a record completed or started, and why its correction puts that in doubt. */
+export type Mistake = { reminder: Reminder; remedy: keyof Undoing; because: 'otherItem' | 'olderJob' | 'startedOther' };
+
+/** The reminder that a record completed, if it can still be reopened. */
+export function reopenableFrom(reminders: readonly Reminder[], record: Maintenance): Reminder | null {
+  return reminders.findLast(reminder => reminder.maintenanceId === record.id && canReopen(reminders, reminder)) ?? null;
+}
+
+/** The open reminder that is counted from a record. */
+export function countedFrom(reminders: readonly Reminder[], record: Maintenance): Reminder | undefined {
+  return reminders.find(reminder => reminder.status !== 'done' && isReminderFor(record, reminder) && reminder.startDate === dayOf(record.date) && [null, reminder.startOdometerKm].includes(record.odometerKm));
+}
+
+/** Whether a record dated like this one is older than the reminder, or than another service of its item. */
+function isOldReceipt({ maintenance }: Logbook, record: Maintenance, { startDate }: Reminder): boolean {
+  const newest = recordsByItem(maintenance).get(itemKey(record))?.findLast(other => other.id !== record.id);
+  return dayOf(record.date) < (startDate ?? '') || (newest !== undefined && instantOf(newest.date) > instantOf(record.date));
+}
+
+export function mistakeIn(logbook: Logbook, saved: Maintenance, corrected: Maintenance): Mistake | null {
+  const isForOther = (reminder: Reminder): boolean => itemKey(saved) !== itemKey(corrected) && !isReminderFor(corrected, reminder);
+  const reminder = reopenableFrom(logbook.reminders, saved);
+  if (!reminder) {
+    const started = countedFrom(logbook.reminders, saved);
+    return started && isForOther(started) ? { reminder: started, remedy: 'removes', because: 'startedOther' } : null;
+  }
+  if (isForOther(reminder))
+    return { reminder, remedy: 'reopens', because: 'otherItem' };
+  return isOldReceipt(logbook, corrected, reminder) && !isOldReceipt(logbook, saved, reminder) ? { reminder, remedy: 'reopens', because: 'olderJob' } : null;
+}
