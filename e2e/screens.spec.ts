@@ -97,6 +97,22 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
       await app.tap(words.common.delete);
       await inspect('service deletion');
 
+      await page.goto('/cars/sample/maintenance/new');
+      await app.tap(words.itemTypes.other, 'radio');
+      await app.fill({ [words.maintenance.customLabel]: 'Coolant', [words.maintenance.cost]: 80, [words.common.odometer]: 5100 });
+      await app.tap(words.maintenance.remind, 'switch');
+      await app.tap(words.common.save);
+      await inspect('service in doubt');
+      await app.tap(words.form.readingSave);
+      await expect(app.field(words.maintenance.cost)).toBeHidden();
+      await page.goto('/cars/sample/service-history');
+      await app.tap(/80\.00.*5,100 km/);
+      await app.tap(words.itemTypes.inspection, 'radio');
+      await app.fill({ [words.common.odometer]: 51_000 });
+      await app.tap(words.common.save);
+      await app.see(words.maintenance.removes.yes);
+      await inspect('service refiled');
+
       await page.goto('/transfer/import');
       await app.choose(words.transfer.choose, [{ name: 'log.csv', bytes: CSV }]);
       await app.tap(words.fillUps.total, 'radio');
