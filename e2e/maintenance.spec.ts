@@ -96,7 +96,8 @@ test('a service with photos starts a reminder, and the next one completes it', a
   await expect.poll(shown).toEqual(whole);
   await app.tap('Next photo');
   await app.see('Photo 1 of 2');
-  await app.tap('Close');
+  app.browserBack();
+  await expect(app.button('Close')).toBeHidden();
   await app.tap('Save');
   await app.seeFigure('¥0.92/km');
 

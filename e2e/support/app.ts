@@ -13,6 +13,8 @@ export function driver(page) {
     field: label => page.getByLabel(new RegExp(`^${label}`)).filter({ visible: true }),
     text: text => page.getByText(text, { exact: true }).filter({ visible: true }),
     tap: (name, role) => app.button(name, role).click(),
+    // A navigation that the app calls off never finishes, so it is not waited for.
+    browserBack: () => void page.goBack().catch(() => {}),
     see: text => expect(app.text(text).first()).toBeVisible(),
     seeFigure: text => expect(page.getByTestId('cost-per-distance').filter({ visible: true })).toHaveText(text),
     async fill(values) {

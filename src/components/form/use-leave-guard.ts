@@ -4,9 +4,9 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { holdPage } from '@/lib/device/page-exit';
+import { holdScreen } from '@/lib/device/ways-out';
 import { goBack } from '@/lib/navigation';
-import { confirm } from '../ui/ask';
+import { confirm, useQuestion } from '../ui/ask';
 import { useFormValue } from './use-record-form';
 
 /** Asks before Back, a swipe or a link throws away what was typed. A save under way leaves by itself. */
@@ -17,7 +17,12 @@ export function useLeaveGuard<V>(form: RecordForm<V>): void {
   const working = useStore(form.status, status => status.phase === 'working');
   const changed = useFormValue(form, values => JSON.stringify(values) !== JSON.stringify(untouched));
 
-  useEffect(() => (changed ? holdPage(goBack) : undefined), [changed]);
+  useEffect(() => (changed ? holdScreen(goBack) : undefined), [changed]);
+  // A form that goes all the same takes its open question with it.
+  useEffect(() => () => {
+    if (form.status.getState().phase !== 'finished')
+      useQuestion.getState().open?.answer(null);
+  }, [form]);
   usePreventRemove(changed || working, ({ data }) => {
     const { phase } = form.status.getState();
     if (phase === 'finished')

@@ -11,12 +11,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { toggledZoom, ZoomablePhoto } from './zoomable-photo';
 
 export function PhotoViewer({ paths, first, onClose }: { paths: readonly string[]; first: number; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [{ index, zoom }, setView] = useState({ index: first, zoom: 1 });
+  useHardwareBack(true, onClose);
   const turn = (step: number): void => setView({ index: (index + step + paths.length) % paths.length, zoom: 1 });
   const position = t('maintenance.photoOf', { number: index + 1, total: paths.length });
   return (
