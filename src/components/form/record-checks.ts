@@ -20,8 +20,12 @@ export function refuseFuture(date: Moment): void {
 
 type Dating = { date: Moment; id?: string };
 
-/** Names a fill-up or service next to that date which the reading contradicts by more than a slip of the day could explain. */
-function contradiction({ fillUps, maintenance }: Logbook, km: number, { date, id }: Dating, { distance, day }: Format): string | null {
+/** Names what a new or changed reading contradicts, by more than a slip of the day could explain. */
+function contradiction({ car, fillUps, maintenance, extras }: Logbook, km: number, { date, id }: Dating, { distance, day }: Format): string | null {
+  if ([...maintenance, ...extras].some(saved => saved.id === id && saved.date === date && saved.odometerKm === km))
+    return null;
+  if (instantOf(date) >= instantOf(car.createdAt) && (car.initialOdometerKm ?? 0) - km > OUT_OF_LINE_KM)
+    return t('form.belowStart', { reading: distance(car.initialOdometerKm!) });
   const counts = (other: Dated): boolean => other.odometerKm !== null && other.id !== id;
   for (const records of [fillUps, maintenance] as (readonly Dated[])[]) {
     const split = countBefore(records, other => instantOf(other.date) <= instantOf(date));

@@ -51,7 +51,7 @@ export function ExtraFormScreen({ logbook, saved }: RecordProps<Extra>): ReactNo
           return false;
         await repository.transaction(async (tx) => {
           await (saved ? tx.update('extras', saved.id, extra) : tx.insert('extras', extra));
-          await correctCopiedReadings(tx, extra.carId, saved?.odometerKm, extra.odometerKm);
+          await correctCopiedReadings(tx, extra.carId, saved, extra);
         });
         return true;
       }}

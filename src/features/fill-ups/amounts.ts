@@ -22,6 +22,11 @@ export function amountsAgree(amounts: Amounts): boolean {
   return Math.abs(toCents(deriveAmount('totalCost', amounts)) - toCents(amounts.totalCost)) <= TOLERANCE_CENTS;
 }
 
+/** `given`, if `paid` could be that price less a discount. Anything else was a typing slip. */
+export function beforeDiscount(given: number | null | undefined, paid: number): number | null {
+  return given && given > paid && given <= paid * 2 ? given : null;
+}
+
 export function amountMeasures({ volume, price, money }: Units): Record<Amount, Measure> {
   return { litres: volume, unitPrice: price, totalCost: money };
 }

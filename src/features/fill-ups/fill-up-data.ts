@@ -29,7 +29,7 @@ export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, star
       throw new InputError({ odometerKm: problem });
 
     await (saved ? tx.update('fillUps', saved.id, fillUp) : tx.insert('fillUps', fillUp));
-    await correctCopiedReadings(tx, fillUp.carId, saved?.odometerKm, fillUp.odometerKm);
+    await correctCopiedReadings(tx, fillUp.carId, saved, fillUp);
     if (startHere)
       await tx.update('cars', fillUp.carId, { initialOdometerKm: null });
     if (gapAfter !== undefined && place.next)

@@ -191,3 +191,12 @@ it('asks before adding a trip across a missed fill-up', async () => {
   await tap('Correct it');
   expect(await repository.list('fillUps')).toHaveLength(2);
 });
+
+it.each(['78.5', '7.58'])('does not take the mistyped price %s for the pump\'s', async (price) => {
+  await open();
+  await tap('Fill-up');
+  await save({ 'Odometer': '11000', 'Litres': '40', 'Unit price': price, 'Total': '314' });
+  await tap(/^I got a discount/);
+  await tap('Fill-up');
+  await see('Last: ¥7.85/L');
+});

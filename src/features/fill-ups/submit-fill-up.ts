@@ -14,6 +14,7 @@ import { t } from '@/lib/i18n';
 import { readEntry } from '@/lib/number-entry';
 import { trimmedOrNull } from '@/lib/records/fields';
 import { parseRow } from '@/lib/records/tables';
+import { beforeDiscount } from './amounts';
 import { saveFillUp } from './fill-up-data';
 import { askWhatIsStillMissing } from './gap-question';
 import { orderProblem } from './odometer-order';
@@ -46,8 +47,7 @@ export async function submitFillUp(repository: Repository, { logbook, saved, for
   if (!amounts)
     return false;
   const { date, isFull, missedPrevious } = values;
-  // A price that is worked out although one was typed, now or before, is what a discount left.
-  const priceBeforeDiscount = amounts.derived === 'unitPrice' ? readEntry(values.unitPrice, format.units.price) ?? saved?.priceBeforeDiscount : null;
+  const priceBeforeDiscount = amounts.derived === 'unitPrice' ? beforeDiscount(readEntry(values.unitPrice, format.units.price) ?? saved?.priceBeforeDiscount, amounts.unitPrice) : null;
   const fillUp = parseRow('fillUps', { id: newId(), carId: logbook.car.id, createdAt: now(), ...saved, ...amounts, priceBeforeDiscount, date, odometerKm, isFull, missedPrevious, note: trimmedOrNull(values.note) });
   if (!await (values.byTrip && missedPrevious ? askAboutReading(fillUp.odometerKm, t('fillUps.tripAfterMissed')) : confirmReading(logbook, fillUp.odometerKm)))
     return false;

@@ -43,7 +43,7 @@ async function correctRecord(tx: Transaction, before: Maintenance, after: Mainte
     if (completed.some(({ id }) => id === reminder.previousId) || isReminderFor(before, reminder))
       await recountReminder(tx, reminder, before, after);
   }
-  await correctCopiedReadings(tx, after.carId, before.odometerKm, after.odometerKm);
+  await correctCopiedReadings(tx, after.carId, before, after);
 }
 
 async function undo(tx: Transaction, { reopens, removes }: Undoing): Promise<void> {

@@ -3,7 +3,7 @@ import { createFormat } from '@/lib/format';
 import { field, fill, launchApp, pause, pickDate, save, see, seeFigure, tap } from '@/testing/app';
 import { storedFiles } from '@/testing/device';
 import { phone } from '@/testing/phone';
-import { aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
+import { aCar, aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
 import { followUpOf } from './follow-up';
 import { describeLastDone } from './last-done';
 
@@ -260,4 +260,15 @@ describe('the reminder that a service started', () => {
     await tap('Remove it');
     expect(await repository.list('reminders')).toMatchObject([{ title: 'Tyres', dueOdometerKm: 60900 }]);
   });
+});
+
+it('asks once about a reading far below the starting odometer', async () => {
+  const repository = await open({ car: aCar({ initialOdometerKm: 85000 }), fillUps: [] });
+  await newRecord();
+  await save({ Cost: '300', Odometer: '8510' });
+  await see(/starting odometer is 85,000 km/);
+  await tap('Yes, save it');
+  await tap(/^Oil change/);
+  await save({ Cost: '310' });
+  expect(await repository.list('maintenance')).toMatchObject([{ cost: 310 }]);
 });

@@ -44,7 +44,7 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
     await repository.transaction(async (tx) => {
       await tx.update('cars', car.id, { readingKm, readingDate: now() });
       if (readingKm < (car.readingKm ?? 0))
-        await correctCopiedReadings(tx, car.id, car.readingKm, readingKm);
+        await correctCopiedReadings(tx, car.id, { odometerKm: car.readingKm }, { odometerKm: readingKm });
     });
     return true;
   };

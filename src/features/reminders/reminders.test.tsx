@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { localDate } from '@/lib/dates';
 import { fill, launchApp, pause, pickDate, restartApp, save, see, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
-import { aFillUp, aReminder, insertLogbook } from '@/testing/records';
+import { aCar, aFillUp, aReminder, aService, insertLogbook } from '@/testing/records';
 
 const open = (reminders = [], url = '/cars/car') => launchApp({ url, seed: repository => insertLogbook(repository, { fillUps: [aFillUp(14000)], reminders }) });
 
@@ -113,6 +113,25 @@ describe('the reminder form', () => {
     expect(await repository.list('reminders')).toMatchObject([{ title: 'Winter tyres', itemType: 'tyres', dueOdometerKm: 20000, dueDate: '2030-03-01', repeatKm: 50000 }]);
   });
 
+  it('fills a field again that was emptied before the preset', async () => {
+    const repository = await add();
+    await fill({ 'Due odometer': '2' });
+    await fill({ 'Due odometer': '' });
+    await tap('Tyres', 'radio');
+    await save();
+    expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 64000 }]);
+  });
+
+  it('counts from today again under Other', async () => {
+    const repository = await add();
+    await repository.insert('maintenance', aService({ odometerKm: 8000 }));
+    await pause(20);
+    await tap('Oil change', 'radio');
+    await tap('Other', 'radio');
+    await save({ 'Title': 'Coolant', 'Repeat \\(km': '40000' });
+    expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 54000, dueDate: null }]);
+  });
+
   it.each([
     [{ dueDate: '2026-09-01', dueOdometerKm: 19000 }, '12', '8000', { dueDate: '2027-03-01', dueOdometerKm: 22000 }],
     [{ dueDate: '2026-09-01', dueOdometerKm: 19000 }, '', '', { dueDate: '2026-09-01', dueOdometerKm: 19000, repeatKm: null }],
@@ -147,6 +166,22 @@ it('corrects a reading that Mark done took from a mistyped fill-up', async () =>
   await tap(/^40 L/);
   await save({ Odometer: '11400' });
   expect(await repository.list('reminders')).toMatchObject([{ doneOdometerKm: 11400 }, { startOdometerKm: 11400, dueOdometerKm: 16400 }]);
+});
+
+it.each([[52400, 57000], [520400, 525000]])('takes a lowered starting odometer for a correction only if no record bears it out: %i', async (recordedKm, dueOdometerKm) => {
+  const parts = { fillUps: [aFillUp(recordedKm)], car: aCar({ initialOdometerKm: 520000 }), reminders: [aReminder({ startOdometerKm: 520000, dueOdometerKm: 525000, repeatKm: 5000 })] };
+  const repository = await launchApp({ url: '/cars/car/edit', seed: seeded => insertLogbook(seeded, parts) });
+  await save({ 'Starting odometer': '52000' });
+  expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm }]);
+});
+
+it('keeps a copied reading when its record moves to another day', async () => {
+  const repository = await open([aReminder({ startOdometerKm: 14000, dueOdometerKm: 19000, repeatKm: 5000 })]);
+  await tap(/^40 L/);
+  await pickDate('Date', localDate('2000-03-01'));
+  await save({ Odometer: '4000' });
+  expect(await repository.list('fillUps')).toMatchObject([{ odometerKm: 4000 }]);
+  expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 19000 }]);
 });
 
 it('stops naming a snooze that has passed', async () => {

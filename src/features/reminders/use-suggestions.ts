@@ -19,6 +19,10 @@ function countedTargets(values: ReminderValues, units: Units): Partial<Targets> 
   return { ...dueDate !== null && { dueDate }, ...dueOdometerKm !== null && { dueOdometerKm: entryOf(dueOdometerKm, units.distance) } };
 }
 
+function isEmpty(value: ReminderValues[keyof ReminderValues]): boolean {
+  return !(typeof value === 'object' ? value?.text : value);
+}
+
 function createSuggester(form: RecordForm<ReminderValues>, units: Units): (preset?: Partial<ReminderValues>) => void {
   const current = (): ReminderValues => form.api.state.values as ReminderValues;
   const opened = current();
@@ -30,18 +34,18 @@ function createSuggester(form: RecordForm<ReminderValues>, units: Units): (prese
     dueOdometerKm: counted.dueOdometerKm?.kept === opened.dueOdometerKm.kept && opened.dueOdometerKm,
   };
 
-  function fill(values: Partial<ReminderValues>): void {
+  function fill(values: Partial<ReminderValues>, emptiedToo: boolean): void {
     for (const name of Object.keys(values) as (keyof ReminderValues)[]) {
-      if (current()[name] === suggested[name] || current()[name] === '') {
+      if (current()[name] === suggested[name] || (emptiedToo && isEmpty(current()[name]))) {
         suggested[name] = values[name];
         form.setAll({ [name]: values[name] });
       }
     }
   }
 
-  return (preset = {}) => {
-    fill(preset);
-    fill({ dueDate: opened.dueDate, dueOdometerKm: opened.dueOdometerKm, ...countedTargets(current(), units) });
+  return (preset) => {
+    fill(preset ?? {}, true);
+    fill({ dueDate: opened.dueDate, dueOdometerKm: opened.dueOdometerKm, ...countedTargets(current(), units) }, preset !== undefined);
   };
 }
 

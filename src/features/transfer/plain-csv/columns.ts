@@ -14,6 +14,7 @@ const NAMES = {
   note: 'note notes comment comments remark remarks memo description 备注 備註 说明',
   car: 'carname vehiclename car vehicle carid vehicleid 车辆 車輛 车辆名称 车名 plate 车牌 车牌号',
   derived: 'derived',
+  priceBeforeDiscount: 'pricebeforediscount',
 };
 
 export type Role = keyof typeof NAMES;

@@ -58,7 +58,7 @@ it('does not count padding at the end against the row limit', async () => {
 });
 
 it('lets litres and total win, and reads the missed flag', async () => {
-  expect(await rowsOf('date,odometer,litres,unit price,total,missed_fuelup,note\n2025-01-01,1000,25,8,180,1,\'=x')).toMatchObject([{ unitPrice: 7.2, totalCost: 180, derived: 'unitPrice', missedPrevious: true, note: '=x' }]);
+  expect(await rowsOf('date,odometer,litres,unit price,total,missed_fuelup,note\n2025-01-01,1000,25,8,180,1,\'=x')).toMatchObject([{ unitPrice: 7.2, totalCost: 180, derived: 'unitPrice', priceBeforeDiscount: 8, missedPrevious: true, note: '=x' }]);
 });
 
 it.each([
@@ -117,7 +117,7 @@ it('moves an untimed row within its day, and skips one that is there already', a
 });
 
 it('reads our own export, asks whose rows to take, and lists the other files', async () => {
-  const mine = aFillUp(123.456, 200 / 7.85, { unitPrice: 7.85, totalCost: 200, derived: 'litres', note: '+油', date: '2025-03-01T07:30:00+08:00' });
+  const mine = aFillUp(123.456, 200 / 7.85, { unitPrice: 7.85, totalCost: 200, derived: 'litres', priceBeforeDiscount: 8.15, note: '+油', date: '2025-03-01T07:30:00+08:00' });
   const zip = zipSync({
     'cars.csv': tableToCsv('cars', [aCar({ name: 'Golf' }), aCar({ id: 'van', name: 'Van' })]),
     'fillups.csv': tableToCsv('fillUps', [mine, aFillUp(5, 40, { carId: 'van' })]),

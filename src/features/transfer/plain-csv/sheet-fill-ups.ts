@@ -8,7 +8,7 @@ import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';
 import type { UnitChoice } from '@/lib/units';
 import Big from 'big.js';
-import { amountsAgree, deriveAmount } from '@/features/fill-ups/amounts';
+import { amountsAgree, beforeDiscount, deriveAmount } from '@/features/fill-ups/amounts';
 import { t } from '@/lib/i18n';
 import { roundMoney } from '@/lib/money';
 import { trimmedOrNull } from '@/lib/records/fields';
@@ -101,6 +101,7 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
       unitPrice: price && price * priceScale,
       totalCost: numberIn(cells, roles.totalCost, 'totalCost'),
     });
+    const pumpPrice = amounts.derived === 'unitPrice' ? price : numberIn(cells, 'priceBeforeDiscount', 'unitPrice', units.pricePer);
     const { isFull, missedPrevious } = readFlags(cells);
     const fillUp = parseRow('fillUps', {
       id: newId(),
@@ -114,6 +115,7 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
       unitPrice: amounts.unitPrice / litresPerUnit,
       totalCost: amounts.totalCost,
       derived: amounts.derived ?? AMOUNTS.find(name => name === cellOf(cells, 'derived')) ?? null,
+      priceBeforeDiscount: beforeDiscount(pumpPrice && pumpPrice / LITRES_PER[units.pricePer], amounts.unitPrice / litresPerUnit),
       note: trimmedOrNull(unguardText(cellOf(cells, 'note'))),
     });
     return { fillUp, timed: date.time !== undefined, file: label, row: number };
