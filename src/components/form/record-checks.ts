@@ -27,12 +27,14 @@ function contradiction({ car, fillUps, maintenance, extras }: Logbook, km: numbe
   if (instantOf(date) >= instantOf(car.createdAt) && (car.initialOdometerKm ?? 0) - km > OUT_OF_LINE_KM)
     return t('form.belowStart', { reading: distance(car.initialOdometerKm!) });
   const counts = (other: Dated): boolean => other.odometerKm !== null && other.id !== id;
+  const named = (other: Dated): { reading: string; day: string } => ({ reading: distance(other.odometerKm!), day: day(other.date) });
   for (const records of [fillUps, maintenance] as (readonly Dated[])[]) {
     const split = countBefore(records, other => instantOf(other.date) <= instantOf(date));
     const [earlier, later] = [records.slice(0, split).findLast(counts), records.slice(split).find(counts)];
-    const other = [earlier && earlier.odometerKm! - km > OUT_OF_LINE_KM && earlier, later && km - later.odometerKm! > OUT_OF_LINE_KM && later].find(Boolean);
-    if (other)
-      return t(other === earlier ? 'form.belowEarlier' : 'form.aboveLater', { reading: distance(other.odometerKm!), day: day(other.date) });
+    if (earlier && earlier.odometerKm! - km > OUT_OF_LINE_KM)
+      return t('form.belowEarlier', named(earlier));
+    if (later && km - later.odometerKm! > OUT_OF_LINE_KM)
+      return t('form.aboveLater', named(later));
   }
   return null;
 }

@@ -22,7 +22,7 @@ import { useToday } from '@/lib/use-today';
 import { IntervalFields } from './components/interval-fields';
 import { askToDeleteReminder } from './reminder-actions';
 import { addReminder, editReminder } from './reminder-data';
-import { intervalValues, presetValues, readReminderValues, reminderValues } from './reminder-values';
+import { presetValues, readReminderValues, reminderValues } from './reminder-values';
 import { askForAlerts } from './use-alert-permission';
 import { useSuggestions } from './use-suggestions';
 
@@ -32,15 +32,14 @@ export function ReminderFormScreen({ logbook, saved }: RecordProps<Reminder>): R
   const { units } = format;
   const today = useToday();
   const latestKm = latestOdometerKm(logbook);
-  const fromNow = { startDate: today, startOdometerKm: latestKm };
-  const form = useRecordForm(() => reminderValues(saved ?? fromNow, format));
+  const form = useRecordForm(() => reminderValues(saved ?? { startDate: today, startOdometerKm: latestKm }, format));
   const itemType = useFormValue(form, values => values.itemType);
   const suggest = useSuggestions(form, units);
 
   function chooseItem(item: ItemType): void {
     form.set('itemType', item === 'other' ? null : item);
     if (!saved)
-      suggest(item === 'other' ? { ...fromNow, title: '', ...intervalValues({}, units) } : presetValues(logbook, item, today, format));
+      suggest(presetValues(logbook, item, today, format));
   }
 
   const save: FormAction<ReminderValues> = async (values, repository) => {

@@ -42,8 +42,10 @@ export function readReminderValues(values: ReminderValues, units: Units): Partia
   };
 }
 
-/** A repeating reminder for an item, counted from when it was last done, or else from now. */
+/** A repeating reminder for an item, counted from when it was last done, or else from now. Other is a blank one. */
 export function presetValues(logbook: Logbook, itemType: ItemType, today: Day, format: Format): Partial<ReminderValues> {
+  if (itemType === 'other')
+    return { startDate: today, startOdometerKm: latestOdometerKm(logbook), title: '', ...intervalValues({}, format.units) };
   const last = logbook.maintenance.findLast(record => record.itemType === itemType);
   const start = { startDate: last ? dayOf(last.date) : today, startOdometerKm: last?.odometerKm ?? latestOdometerKm(logbook) };
   return { title: t(`itemTypes.${itemType}`), ...start, ...intervalValues(presetInterval(itemType, format), format.units) };
