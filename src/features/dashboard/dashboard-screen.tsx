@@ -1,75 +1,30 @@
 import type { ReactNode } from 'react';
-import type { TimelineFilter, TimelineItem } from './timeline';
 import type { LogbookProps } from '@/components/with-logbook';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
-import { ChipGroup } from '@/components/ui/chip';
-import { EmptyCard } from '@/components/ui/empty-card';
 import { Screen } from '@/components/ui/screen';
-import { ScreenList } from '@/components/ui/screen-list';
-import { Section } from '@/components/ui/section';
 import { useAfterPaint } from '@/components/ui/use-after-paint';
-import { SPEND_KINDS } from '@/features/running-cost/running-cost';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
-import { ADD_MENU_HEIGHT, AddMenu } from './components/add-menu';
+import { AddMenu } from './components/add-menu';
 import { CostCard } from './components/cost-card';
 import { Overview } from './components/overview';
-import { TimelineRow } from './components/timeline-row';
-import { timelineOf } from './timeline';
-
-/** A little more than fits under the overview. Scrolling soon asks for more. */
-const FIRST_PAGE = 8;
-const FILTERS = ['total', ...SPEND_KINDS] as const;
-const FORM_FOR = { total: routes.fillUp, fuel: routes.fillUp, maintenance: routes.maintenance, extras: routes.extra };
-
-const keyOf = (item: TimelineItem): string => `${item.kind} ${item.kind === 'month' ? item.month : item.record.id}`;
-const renderItem = ({ item }: { item: TimelineItem }): React.JSX.Element => <TimelineRow item={item} />;
+import { TimelineList } from './components/timeline-list';
 
 export function DashboardScreen({ logbook }: LogbookProps): ReactNode {
   const { t } = useTranslation();
-  const [{ filter, limit }, setView] = useState<{ filter: TimelineFilter; limit: number }>({ filter: 'total', limit: FIRST_PAGE });
   // The figures are drawn first, and the rows in the frame after.
   const listed = useAfterPaint(logbook);
-  const { items, more } = useMemo(() => (listed ? timelineOf(listed, filter, limit) : { items: [], more: false }), [listed, filter, limit]);
   const { car } = logbook;
-
-  const header = (
-    <View className="gap-6 px-4 pt-1">
-      <Overview logbook={logbook} />
-      <Section title={t('dashboard.timeline')}>
-        {(items.length > 0 || filter !== 'total') && (
-          <ChipGroup
-            label={t('dashboard.show')}
-            options={FILTERS.map(value => ({ value, label: value === 'total' ? t('dashboard.all') : t(`runningCost.kinds.${value}`) }))}
-            value={filter}
-            onChange={next => setView({ filter: next, limit: FIRST_PAGE })}
-          />
-        )}
-        {items.length === 0 && <EmptyCard glyph={NotebookPen} title={t(`dashboard.empty.${filter}`)} onPress={() => goTo(FORM_FOR[filter](car.id))} />}
-      </Section>
-    </View>
-  );
-
   return (
     <Screen title={car.name} actions={<IconButton label={t('cars.edit')} glyph={Pencil} onPress={() => goTo(routes.editCar(car.id))} />}>
       {listed === null
         ? <View className="px-4 pt-1"><CostCard logbook={logbook} /></View>
         : (
             <>
-              <ScreenList
-                data={items}
-                keyExtractor={keyOf}
-                renderItem={renderItem}
-                ListHeaderComponent={header}
-                footroom={ADD_MENU_HEIGHT}
-                onEndReachedThreshold={limit === FIRST_PAGE ? 0.2 : 1}
-                onEndReached={() => more && setView({ filter, limit: limit * 4 })}
-              />
+              <TimelineList logbook={listed} above={<Overview logbook={logbook} />} />
               <AddMenu carId={car.id} />
             </>
           )}
