@@ -10,7 +10,6 @@ import { confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { TextField } from '@/components/form/text-field';
 import { DistanceField, MoneyField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
-import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { entryOf, readEntry } from '@/lib/number-entry';
@@ -19,6 +18,7 @@ import { EXTRA_CATEGORIES } from '@/lib/records/extra';
 import { trimmedOrNull } from '@/lib/records/fields';
 import { parseRow } from '@/lib/records/tables';
 import { askToDeleteExtra } from './delete-extra';
+import { saveExtra } from './extra-data';
 
 export function ExtraFormScreen({ logbook, saved }: RecordProps<Extra>): ReactNode {
   const { t } = useTranslation();
@@ -49,10 +49,7 @@ export function ExtraFormScreen({ logbook, saved }: RecordProps<Extra>): ReactNo
         });
         if (!await confirmReading(logbook, extra.odometerKm, extra))
           return false;
-        await repository.transaction(async (tx) => {
-          await (saved ? tx.update('extras', saved.id, extra) : tx.insert('extras', extra));
-          await correctCopiedReadings(tx, extra.carId, saved, extra);
-        });
+        await saveExtra(repository, extra, saved);
         return true;
       }}
     >

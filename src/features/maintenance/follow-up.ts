@@ -1,6 +1,6 @@
 import type { Item } from './items';
 import type { Interval } from '@/features/reminders/presets';
-import type { Done } from '@/features/reminders/reminder-data';
+import type { Done } from '@/features/reminders/succession';
 import type { Logbook } from '@/lib/database/logbook';
 import type { Format } from '@/lib/format';
 import type { Reminder } from '@/lib/records/reminder';
@@ -8,7 +8,7 @@ import { outlooksOf } from '@/features/reminders/outlook';
 import { presetInterval } from '@/features/reminders/presets';
 import { dayOf, instantOf } from '@/lib/dates';
 import { isSet, usualInterval } from './intervals';
-import { isReminderFor, itemKey, recordsByItem } from './items';
+import { isReminderFor, itemKey, newestOther, recordsByItem } from './items';
 
 /** A service being entered. `id` is set once it has been saved. */
 export type Service = Item & Done & { id?: string };
@@ -27,7 +27,7 @@ export type FollowUp = {
 export function followUpOf(logbook: Logbook, service: Service, format: Format): FollowUp {
   const { maintenance, reminders } = logbook;
   const ofItem = recordsByItem(maintenance).get(itemKey(service)) ?? [];
-  const previous = ofItem.findLast(other => other.id !== service.id);
+  const previous = newestOther(maintenance, service);
   const related = reminders.filter(reminder => isReminderFor(service, reminder));
   const day = dayOf(service.date);
   const open = outlooksOf(logbook, day).find(({ reminder }) => isReminderFor(service, reminder))?.reminder ?? null;

@@ -1,5 +1,5 @@
 import type { Interval } from '@/features/reminders/presets';
-import type { Done } from '@/features/reminders/reminder-data';
+import type { Done } from '@/features/reminders/succession';
 import type { Measure } from '@/lib/units';
 import { median } from 'es-toolkit/math';
 import { dayOf, DAYS_PER_MONTH, daysBetween } from '@/lib/dates';

@@ -38,6 +38,11 @@ export const recordsByItem = cachedBy((records: readonly Maintenance[]): Readonl
   return items;
 });
 
+/** The newest service of an item, apart from the one being entered or edited. */
+export function newestOther(records: readonly Maintenance[], service: Item & { id?: string }): Maintenance | undefined {
+  return recordsByItem(records).get(itemKey(service))?.findLast(other => other.id !== service.id);
+}
+
 /** The shops and custom labels used before, the most recent first. */
 export const namesUsed = cachedBy((records: readonly Maintenance[]) => {
   const newestFirst = [...records].reverse();

@@ -1,4 +1,4 @@
-import type { Done } from '@/features/reminders/reminder-data';
+import type { Done } from '@/features/reminders/succession';
 import type { Day } from '@/lib/dates';
 import type { Format } from '@/lib/format';
 import { dayOf, DAYS_PER_MONTH, daysBetween } from '@/lib/dates';

@@ -1,5 +1,5 @@
 import type { Interval } from '@/features/reminders/presets';
-import type { Done } from '@/features/reminders/reminder-data';
+import type { Done } from '@/features/reminders/succession';
 import type { Repository } from '@/lib/database/repository';
 import type { Transaction } from '@/lib/database/store';
 import type { Maintenance } from '@/lib/records/maintenance';

@@ -2,9 +2,9 @@ import type { Undoing } from './maintenance-data';
 import type { Logbook } from '@/lib/database/logbook';
 import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
-import { canReopen } from '@/features/reminders/succession';
+import { canReopen, isCountedFrom } from '@/features/reminders/succession';
 import { dayOf, instantOf } from '@/lib/dates';
-import { isReminderFor, itemKey, recordsByItem } from './items';
+import { isReminderFor, itemKey, newestOther } from './items';
 
 /** A reminder that a record completed or started, and why its correction puts that in doubt. */
 export type Mistake = { reminder: Reminder; remedy: keyof Undoing; because: 'otherItem' | 'olderJob' | 'startedOther' };
@@ -16,12 +16,12 @@ export function reopenableFrom(reminders: readonly Reminder[], record: Maintenan
 
 /** The open reminder that is counted from a record. */
 export function countedFrom(reminders: readonly Reminder[], record: Maintenance): Reminder | undefined {
-  return reminders.find(reminder => reminder.status !== 'done' && isReminderFor(record, reminder) && reminder.startDate === dayOf(record.date) && [null, reminder.startOdometerKm].includes(record.odometerKm));
+  return reminders.find(reminder => reminder.status !== 'done' && isReminderFor(record, reminder) && isCountedFrom(record, reminder));
 }
 
 /** Whether a record dated like this one is older than the reminder, or than another service of its item. */
 function isOldReceipt({ maintenance }: Logbook, record: Maintenance, { startDate }: Reminder): boolean {
-  const newest = recordsByItem(maintenance).get(itemKey(record))?.findLast(other => other.id !== record.id);
+  const newest = newestOther(maintenance, record);
   return dayOf(record.date) < (startDate ?? '') || (newest !== undefined && instantOf(newest.date) > instantOf(record.date));
 }
 

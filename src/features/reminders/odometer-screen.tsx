@@ -9,14 +9,12 @@ import { DistanceField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
 import { confirmDelete } from '@/components/ui/ask';
 import { Detail } from '@/components/ui/text';
-import { correctCopiedReadings } from '@/lib/database/copied-readings';
-import { highestRecordedKm, latestOdometerKm } from '@/lib/database/readings';
-import { now } from '@/lib/dates';
+import { latestOdometerKm } from '@/lib/database/readings';
 import { InputError } from '@/lib/errors';
 import { readEntry } from '@/lib/number-entry';
 import { useFormat } from '@/lib/preferences/store';
 import { parseColumn } from '@/lib/records/tables';
-import { compareKm } from '@/lib/units';
+import { updateOdometer, updateProblem } from './odometer-update';
 
 type Values = { readingKm: NumberEntry };
 
@@ -30,22 +28,14 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
 
   const save: FormAction<Values> = async (values, repository) => {
     const readingKm = parseColumn('cars', 'readingKm', readEntry(values.readingKm, format.units.distance));
-    // It may correct the last update, but not go below what the records say.
-    const floorKm = latestOdometerKm({ ...logbook, car: { ...car, readingKm: null } }) ?? 0;
     if (readingKm === null)
       throw new InputError({ readingKm: t('errors.required') });
-    if (compareKm(readingKm, floorKm) < 0) {
-      // A reading given at Mark done is on no record, so the timeline would not lead to it.
-      const done = floorKm === highestRecordedKm(logbook) ? undefined : logbook.reminders.find(reminder => reminder.doneOdometerKm === floorKm);
-      throw new InputError({ readingKm: t(done ? 'reminders.belowDone' : 'reminders.belowRecords', { reading: format.distance(floorKm), title: done?.title }) });
-    }
+    const problem = updateProblem(logbook, readingKm, format);
+    if (problem)
+      throw new InputError({ readingKm: problem });
     if (!await confirmReading(logbook, readingKm))
       return false;
-    await repository.transaction(async (tx) => {
-      await tx.update('cars', car.id, { readingKm, readingDate: now() });
-      if (readingKm < (car.readingKm ?? 0))
-        await correctCopiedReadings(tx, car.id, { odometerKm: car.readingKm }, { odometerKm: readingKm });
-    });
+    await updateOdometer(repository, car, readingKm);
     return true;
   };
 

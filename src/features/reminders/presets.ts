@@ -3,6 +3,7 @@ import type { Format } from '@/lib/format';
 import type { ItemType } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
 import { monthsAfter } from '@/lib/dates';
+import { kmAfter } from '@/lib/records/reminder-distance';
 
 export type Interval = Pick<Reminder, 'repeatMonths' | 'repeatKm'>;
 
@@ -35,6 +36,6 @@ export function dueAfter(startDate: Day, startOdometerKm: number | null, { repea
     startDate,
     startOdometerKm,
     dueDate: repeatMonths === null ? null : monthsAfter(startDate, repeatMonths),
-    dueOdometerKm: repeatKm === null || startOdometerKm === null ? null : startOdometerKm + repeatKm,
+    dueOdometerKm: kmAfter(startOdometerKm, repeatKm),
   };
 }

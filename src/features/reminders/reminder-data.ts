@@ -1,20 +1,19 @@
 import type { Interval } from './presets';
+import type { Done } from './succession';
 import type { Transaction } from '@/lib/database/store';
-import type { Moment } from '@/lib/dates';
 import type { Reminder } from '@/lib/records/reminder';
 import type { Draft } from '@/lib/records/tables';
 import { dayOf, daysAfter, toDay, toMoment } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { InputError, UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
+import { countedFromKm, dueAtKm } from '@/lib/records/reminder-distance';
 import { parseColumn, parseRow } from '@/lib/records/tables';
 import { alertTimeOn, chooseAlertDate } from './alert-day';
 import { dueAfter } from './presets';
+import { isCountedFrom } from './succession';
 
 type Details = Partial<Draft<'reminders'>>;
-
-/** When, and at what reading, a job was done. */
-export type Done = { date: Moment; odometerKm: number | null };
 
 export function addReminder(tx: Transaction, details: Details): Promise<Reminder> {
   const reminder = parseRow('reminders', { carId: null, title: null, ...details, id: newId() });
@@ -33,12 +32,10 @@ export async function editReminder(tx: Transaction, id: string, details: Details
   const before = await stored(tx, id);
   const after = parseRow('reminders', { ...before, ...details });
   const newDate = after.dueDate !== before.dueDate || after.leadDays !== before.leadDays;
-  const newDistance = after.dueOdometerKm !== before.dueOdometerKm;
   return tx.update('reminders', id, {
     ...after,
-    ...newDate && { alertDate: chooseAlertDate(after, new Date()), notificationId: null },
-    ...newDistance && { distanceAlerted: false },
-    ...(newDate || newDistance) && { snoozedUntil: null },
+    ...newDate && { alertDate: chooseAlertDate(after, new Date()), notificationId: null, snoozedUntil: null },
+    ...dueAtKm(before, after.dueOdometerKm),
   });
 }
 
@@ -70,15 +67,13 @@ export async function undoCompletion(tx: Transaction, id: string): Promise<void>
 
 /** Moves a reminder that was counted from `before` along with its correction. A target that the owner has set since stays. */
 export async function recountReminder(tx: Transaction, reminder: Reminder, before: Done, after: Done): Promise<void> {
-  // For a job with no reading, the reminder started from the car's latest.
-  const countedFrom = ({ date, odometerKm }: Done): ReturnType<typeof dueAfter> => dueAfter(dayOf(date), odometerKm ?? reminder.startOdometerKm, reminder);
-  const [was, { dueDate, dueOdometerKm, ...start }] = [countedFrom(before), countedFrom(after)];
-  if (reminder.startDate !== was.startDate || reminder.startOdometerKm !== was.startOdometerKm)
+  if (!isCountedFrom(before, reminder))
     return;
+  const [was, { startDate, dueDate }] = [dueAfter(dayOf(before.date), null, reminder), dueAfter(dayOf(after.date), null, reminder)];
   await editReminder(tx, reminder.id, {
-    ...start,
+    startDate,
     ...reminder.dueDate === was.dueDate && { dueDate },
-    ...reminder.dueOdometerKm === was.dueOdometerKm && dueOdometerKm !== null && { dueOdometerKm },
+    ...after.odometerKm !== null && countedFromKm(reminder, after.odometerKm),
   });
 }
 

@@ -168,6 +168,16 @@ it('corrects a reading that Mark done took from a mistyped fill-up', async () =>
   expect(await repository.list('reminders')).toMatchObject([{ doneOdometerKm: 11400 }, { startOdometerKm: 11400, dueOdometerKm: 16400 }]);
 });
 
+it.each([
+  ['moves its target and ends its snooze', 19000, { dueOdometerKm: 16400, snoozedUntil: null }],
+  ['keeps a target of the owner\'s own, and its snooze', 11000, { dueOdometerKm: 11000, snoozedUntil: '2999-01-01T09:00:00Z' }],
+])('correcting the reading that a reminder started from %s', async (_name, dueOdometerKm, expected) => {
+  const repository = await open([aReminder({ startOdometerKm: 14000, dueOdometerKm, repeatKm: 5000, snoozedUntil: '2999-01-01T09:00:00Z' })]);
+  await tap(/^40 L/);
+  await save({ Odometer: '11400' });
+  expect(await repository.list('reminders')).toMatchObject([{ startOdometerKm: 11400, ...expected }]);
+});
+
 it.each([[52400, 57000], [520400, 525000]])('takes a lowered starting odometer for a correction only if no record bears it out: %i', async (recordedKm, dueOdometerKm) => {
   const parts = { fillUps: [aFillUp(recordedKm)], car: aCar({ initialOdometerKm: 520000 }), reminders: [aReminder({ startOdometerKm: 520000, dueOdometerKm: 525000, repeatKm: 5000 })] };
   const repository = await launchApp({ url: '/cars/car/edit', seed: seeded => insertLogbook(seeded, parts) });

@@ -1,5 +1,15 @@
+import type { Moment } from '@/lib/dates';
 import type { Reminder } from '@/lib/records/reminder';
 import { cachedBy } from '@/lib/cached-by';
+import { dayOf } from '@/lib/dates';
+
+/** When, and at what reading, a job was done. */
+export type Done = { date: Moment; odometerKm: number | null };
+
+/** After a job with no reading, a reminder starts from the car's latest, so only the day has to match. */
+export function isCountedFrom({ date, odometerKm }: Done, { startDate, startOdometerKm }: Reminder): boolean {
+  return startDate === dayOf(date) && (odometerKm === null || odometerKm === startOdometerKm);
+}
 
 const supersededIn = cachedBy((reminders: readonly Reminder[]) => new Set(reminders.filter(({ status }) => status === 'done').map(({ previousId }) => previousId)));
 

@@ -1,6 +1,7 @@
 import type { Moment } from '../dates';
 import type { Transaction } from './store';
 import { dayOf } from '../dates';
+import { countedFromKm } from '../records/reminder-distance';
 
 type Reading = { odometerKm: number | null; date?: Moment };
 
@@ -16,10 +17,10 @@ export async function correctCopiedReadings(tx: Transaction, carId: string, wron
   const { car, fillUps, maintenance, extras, reminders } = (await tx.logbook(carId))!;
   if ([car.initialOdometerKm, car.readingKm].includes(wrongKm) || [fillUps, maintenance, extras].some(records => records.some(record => record.odometerKm === wrongKm)))
     return;
-  for (const { id, doneOdometerKm, startOdometerKm, dueOdometerKm, repeatKm } of reminders) {
-    if (doneOdometerKm === wrongKm)
-      await tx.update('reminders', id, { doneOdometerKm: rightKm });
-    if (startOdometerKm === wrongKm)
-      await tx.update('reminders', id, { startOdometerKm: rightKm, ...repeatKm !== null && dueOdometerKm === wrongKm + repeatKm && { dueOdometerKm: rightKm + repeatKm, distanceAlerted: false } });
+  for (const reminder of reminders) {
+    if (reminder.doneOdometerKm === wrongKm)
+      await tx.update('reminders', reminder.id, { doneOdometerKm: rightKm });
+    if (reminder.startOdometerKm === wrongKm)
+      await tx.update('reminders', reminder.id, countedFromKm(reminder, rightKm));
   }
 }
