@@ -2,8 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { Logbook } from './database/logbook';
 import type { Change } from './database/repository';
 import type { Car } from './records/car';
-import { QueryClient, useQuery } from '@tanstack/react-query';
+import { notifyManager, QueryClient, useQuery } from '@tanstack/react-query';
 import { getRepository } from './database/connection';
+
+// The default, a timer, lets a frame with the old figures through after a save.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

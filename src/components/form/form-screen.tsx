@@ -10,9 +10,9 @@ import { useStore } from 'zustand';
 import { Button, IconButton } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { Detail } from '../ui/text';
+import { LeaveGuard } from './leave-guard';
 import { useFirstFocus } from './use-first-focus';
 import { inputAfter } from './use-form-field';
-import { useLeaveGuard } from './use-leave-guard';
 
 type FormScreenProps<V> = {
   form: RecordForm<V>;
@@ -50,10 +50,10 @@ export function FormScreen<V>({ form, title, onSave, saveLabel, onDelete, firstF
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(64);
-  useLeaveGuard(form);
   useFirstFocus(form, firstFocus);
   return (
     <Screen title={title} actions={onDelete && <IconButton label={t('common.delete')} glyph={Trash} onPress={() => form.run(onDelete)} />}>
+      <LeaveGuard form={form} />
       {/* The default mode only pads, and Android will not drag a form that fits the screen without its padding. */}
       <KeyboardAwareScrollView mode="layout" bottomOffset={barHeight - bottom + FIELD_FOOT} keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
         <View className="gap-4 px-4 pt-1 pb-6">{children}</View>

@@ -10,7 +10,6 @@ import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
 import { AddMenu } from './components/add-menu';
 import { CostCard } from './components/cost-card';
-import { Overview } from './components/overview';
 import { TimelineList } from './components/timeline-list';
 
 export function DashboardScreen({ logbook }: LogbookProps): ReactNode {
@@ -24,7 +23,7 @@ export function DashboardScreen({ logbook }: LogbookProps): ReactNode {
         ? <View className="px-4 pt-1"><CostCard logbook={logbook} /></View>
         : (
             <>
-              <TimelineList logbook={listed} above={<Overview logbook={logbook} />} />
+              <TimelineList logbook={listed} />
               <AddMenu carId={car.id} />
             </>
           )}

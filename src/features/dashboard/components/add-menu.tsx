@@ -4,7 +4,7 @@ import Fuel from 'lucide-react-native/icons/fuel';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -29,7 +29,7 @@ function Pill({ label, glyph, onPress }: { label: string; glyph: Glyph; onPress:
 }
 
 /** Fill-up is always one tap away. The round button unfolds the other kinds above it. */
-export function AddMenu({ carId }: { carId: string }): ReactNode {
+export const AddMenu = memo(({ carId }: { carId: string }): ReactNode => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
@@ -68,4 +68,4 @@ export function AddMenu({ carId }: { carId: string }): ReactNode {
       </View>
     </>
   );
-}
+});

@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import type { TimelineFilter, TimelineItem } from '../timeline';
 import type { LogbookProps } from '@/components/with-logbook';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipGroup } from '@/components/ui/chip';
 import { EmptyCard } from '@/components/ui/empty-card';
 import { ScreenList } from '@/components/ui/screen-list';
 import { Section } from '@/components/ui/section';
+import { WithLogbook } from '@/components/with-logbook';
 import { SPEND_KINDS } from '@/features/running-cost/running-cost';
 import { goTo } from '@/lib/navigation';
 import { routes } from '@/lib/routes';
 import { timelineOf } from '../timeline';
 import { ADD_MENU_HEIGHT } from './add-menu';
+import { Overview } from './overview';
 import { TimelineRow } from './timeline-row';
 
 /** A little more than fits under the overview. Scrolling soon asks for more. */
@@ -24,15 +26,15 @@ const FORM_FOR = { total: routes.fillUp, fuel: routes.fillUp, maintenance: route
 const keyOf = (item: TimelineItem): string => `${item.kind} ${item.kind === 'month' ? item.month : item.record.id}`;
 const renderItem = ({ item }: { item: TimelineItem }): React.JSX.Element => <TimelineRow item={item} />;
 
-/** A car's records, newest first. `above` scrolls with them. */
-export function TimelineList({ logbook, above }: LogbookProps & { above: ReactNode }): ReactNode {
+/** A car's records, newest first, under its overview. That reads the logbook itself, so new figures do not redraw the list. */
+export const TimelineList = memo(({ logbook }: LogbookProps): ReactNode => {
   const { t } = useTranslation();
   const [{ filter, limit }, setView] = useState<{ filter: TimelineFilter; limit: number }>({ filter: 'total', limit: FIRST_PAGE });
   const { items, more } = useMemo(() => timelineOf(logbook, filter, limit), [logbook, filter, limit]);
 
   const header = (
     <View className="gap-6 px-4 pt-1">
-      {above}
+      <WithLogbook screen={Overview} />
       <Section title={t('dashboard.timeline')}>
         {(items.length > 0 || filter !== 'total') && (
           <ChipGroup
@@ -58,4 +60,4 @@ export function TimelineList({ logbook, above }: LogbookProps & { above: ReactNo
       onEndReached={() => more && setView({ filter, limit: limit * 4 })}
     />
   );
-}
+});

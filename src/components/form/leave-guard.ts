@@ -9,8 +9,11 @@ import { goBack } from '@/lib/navigation';
 import { confirm, useQuestion } from '../ui/ask';
 import { useFormValue } from './use-record-form';
 
-/** Asks before Back, a swipe or a link throws away what was typed. A save under way leaves by itself. */
-export function useLeaveGuard<V>(form: RecordForm<V>): void {
+/**
+ * Asks before Back, a swipe or a link throws away what was typed. A save under way leaves by itself.
+ * As a hook it would draw the form again at the first keystroke, and twice on Save.
+ */
+export function LeaveGuard<V>({ form }: { form: RecordForm<V> }): null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const untouched = useStore(form.status, status => status.untouched);
@@ -32,4 +35,5 @@ export function useLeaveGuard<V>(form: RecordForm<V>): void {
     void confirm({ title: t('form.leaveTitle'), action: t('form.leaveDiscard'), danger: true, cancelLabel: t('form.leaveStay') })
       .then(discard => discard && navigation.dispatch(data.action));
   });
+  return null;
 }
