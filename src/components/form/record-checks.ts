@@ -2,7 +2,7 @@ import type { Dated, Logbook } from '@/lib/database/logbook';
 import type { Moment } from '@/lib/dates';
 import type { Format } from '@/lib/format';
 import { countBefore } from '@/lib/database/logbook';
-import { latestOdometerKm } from '@/lib/database/readings';
+import { isFarBelowStart, latestOdometerKm, OUT_OF_LINE_KM } from '@/lib/database/readings';
 import { instantOf } from '@/lib/dates';
 import { InputError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
@@ -10,7 +10,6 @@ import { usePreferences } from '@/lib/preferences/store';
 import { confirm } from '../ui/ask';
 
 const FAR_KM = 10_000;
-const OUT_OF_LINE_KM = 2000;
 
 /** A rule of forms alone: a backup from a phone with a wrong clock must still restore. */
 export function refuseFuture(date: Moment): void {
@@ -24,7 +23,7 @@ type Dating = { date: Moment; id?: string };
 function contradiction({ car, fillUps, maintenance, extras }: Logbook, km: number, { date, id }: Dating, { distance, day }: Format): string | null {
   if ([...maintenance, ...extras].some(saved => saved.id === id && saved.date === date && saved.odometerKm === km))
     return null;
-  if (instantOf(date) >= instantOf(car.createdAt) && (car.initialOdometerKm ?? 0) - km > OUT_OF_LINE_KM)
+  if (isFarBelowStart(car, km, date))
     return t('form.belowStart', { reading: distance(car.initialOdometerKm!) });
   const counts = (other: Dated): boolean => other.odometerKm !== null && other.id !== id;
   const named = (other: Dated): { reading: string; day: string } => ({ reading: distance(other.odometerKm!), day: day(other.date) });

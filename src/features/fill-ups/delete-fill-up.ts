@@ -19,6 +19,6 @@ export async function askToDeleteFillUp(repository: Repository, fillUp: FillUp):
       : [plain],
   });
   if (choice !== null)
-    await deleteFillUp(repository, fillUp, choice === 'gap' || inheritsGap ? next : undefined);
+    await deleteFillUp(repository, fillUp, { mistaken: choice === 'plain', leavesGapBefore: choice === 'gap' || inheritsGap ? next : undefined });
   return choice !== null;
 }

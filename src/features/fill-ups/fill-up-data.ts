@@ -2,7 +2,7 @@ import type { Tank } from './consumption';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';
-import { correctCopiedReadings } from '@/lib/database/copied-readings';
+import { correctCopiedReadings, withdrawCopiedReadings } from '@/lib/database/copied-readings';
 import { InputError, UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { consumptionOf } from './consumption';
@@ -39,9 +39,11 @@ export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, star
 }
 
 /** `leavesGapBefore` is the later fill-up to mark as following a missed one. */
-export function deleteFillUp(repository: Repository, fillUp: FillUp, leavesGapBefore?: FillUp): Promise<void> {
+export function deleteFillUp(repository: Repository, fillUp: FillUp, { mistaken, leavesGapBefore }: { mistaken: boolean; leavesGapBefore?: FillUp }): Promise<void> {
   return repository.transaction(async (tx) => {
     await tx.delete('fillUps', fillUp.id);
+    if (mistaken)
+      await withdrawCopiedReadings(tx, fillUp.carId, fillUp.odometerKm);
     if (leavesGapBefore)
       await tx.update('fillUps', leavesGapBefore.id, { missedPrevious: true });
   });

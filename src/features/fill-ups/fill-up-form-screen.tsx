@@ -42,7 +42,7 @@ export function FillUpFormScreen({ logbook, saved }: RecordProps<FillUp>): React
 
   const save: FormAction<FillUpValues> = (values, repository) => submitFillUp(repository, context, values);
   const saveAndAdd: FormAction<FillUpValues> = async (values, repository) => await save(values, repository) && (() => {
-    form.restart(fillUpValues(null, values.date, format.units));
+    form.restart({ ...fillUpValues(null, values.date, format.units), byTrip: values.byTrip });
     form.focus('odometerKm');
   });
 

@@ -200,3 +200,26 @@ it.each(['78.5', '7.58'])('does not take the mistyped price %s for the pump\'s',
   await tap('Fill-up');
   await see('Last: ¥7.85/L');
 });
+
+it('keeps a trip that was typed as an odometer, and stays with trips for the next receipt', async () => {
+  const repository = await open();
+  await tap('Fill-up');
+  await fill({ Odometer: '480', Litres: '40', Total: '320' });
+  await tap('Use trip');
+  await tap('Save and add another');
+  await save({ Trip: '500', Litres: '40', Total: '320' });
+  expect((await repository.list('fillUps')).slice(2)).toMatchObject([{ odometerKm: 10980 }, { odometerKm: 11480 }]);
+});
+
+it('hints at a missing digit in a first reading, and a missing decimal mark in a price', async () => {
+  await open([], 52000);
+  await tap('Fill-up');
+  await fill({ 'Odometer': '5210', 'Litres': '40', 'Unit price': '8' });
+  await see(/^This is far below the starting odometer/);
+  await save({ Odometer: '52100' });
+  await tap('Fill-up');
+  await fill({ 'Odometer': '52600', 'Litres': '40', 'Unit price': '785' });
+  await see(/^The price is over double/);
+  await fill({ 'Unit price': '7.85' });
+  expect(screen.queryByText(/^The price is over double/)).toBeNull();
+});

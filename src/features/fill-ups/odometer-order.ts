@@ -17,6 +17,12 @@ export function placeOf(fillUps: readonly FillUp[], date: Moment, saved: FillUp 
   return { previous: other(before - 1, before - 2), next: other(before, before + 1), before };
 }
 
+/** The pump's price at the nearest fill-up, before any discount. */
+export function lastPriceAt({ previous, next }: Place): number | undefined {
+  const last = previous ?? next;
+  return last?.priceBeforeDiscount ?? last?.unitPrice;
+}
+
 /** The words by which a message points to a fill-up. */
 export function nameFillUp({ odometerKm, date }: FillUp, format: Format): { reading: string; day: string } {
   return { reading: format.distance(odometerKm), day: format.day(date) };

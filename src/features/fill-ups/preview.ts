@@ -7,16 +7,18 @@ import type { FillUp } from '@/lib/records/fill-up';
 import type { Units } from '@/lib/units';
 import { median } from 'es-toolkit/math';
 import { cachedBy } from '@/lib/cached-by';
+import { isFarBelowStart } from '@/lib/database/readings';
 import { readEntry } from '@/lib/number-entry';
 import { consumptionOf } from './consumption';
 import { readOdometer } from './fill-up-values';
-import { placeOf } from './odometer-order';
+import { lastPriceAt, placeOf } from './odometer-order';
 import { readAmounts } from './typed-amounts';
 
-const LONG_GAP_KM = 2000;
+/** Further than any tank goes. */
+export const LONG_GAP_KM = 2000;
 
 /** Something that looks like a slip. None of them blocks a save. */
-export type Doubt = 'farFromStart' | 'longGap' | 'longGapAfter' | 'lowTank' | 'highTank';
+export type Doubt = 'farFromStart' | 'belowStart' | 'longGap' | 'longGapAfter' | 'lowTank' | 'highTank' | 'highPrice';
 
 /** What the form knows while it is being typed in. */
 export type Preview = { place: Place; odometerKm: number | null; amounts: AmountsReading; sinceKm: number | null; litresPer100Km: number | null; doubt: Doubt | null };
@@ -32,9 +34,12 @@ function runToFull(fillUps: readonly FillUp[], start: number, step: 1 | -1, save
 }
 
 /** `following` is the tank that the next full fill-up would close. */
-function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, odometerKm, sinceKm, litresPer100Km }: Omit<Preview, 'doubt'>, following?: Tank): Doubt | null {
+function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, odometerKm, amounts, sinceKm, litresPer100Km }: Omit<Preview, 'doubt'>, following?: Tank): Doubt | null {
   if (!place.previous && (odometerKm ?? 0) - (car.initialOdometerKm ?? Infinity) > LONG_GAP_KM)
     return 'farFromStart';
+  // Every reading is too low while it is being typed, so this waits for the amounts.
+  if (amounts.state !== 'incomplete' && odometerKm !== null && isFarBelowStart(car, odometerKm, values.date))
+    return 'belowStart';
   if (!values.missedPrevious && (sinceKm ?? 0) > LONG_GAP_KM)
     return 'longGap';
   if (place.next && !place.next.missedPrevious && place.next.odometerKm - (odometerKm ?? Infinity) > LONG_GAP_KM)
@@ -51,6 +56,11 @@ function doubtAbout({ car, fillUps }: Logbook, values: FillUpValues, { place, od
   return following && following.litresPer100Km / usual < 0.5 ? 'longGapAfter' : null;
 }
 
+/** Most often a decimal mark that was left out. */
+function doubtAboutPrice({ place, amounts }: Omit<Preview, 'doubt'>): Doubt | null {
+  return amounts.state === 'settled' && amounts.amounts.unitPrice > 2 * (lastPriceAt(place) ?? Infinity) ? 'highPrice' : null;
+}
+
 export function previewOf(logbook: Logbook, saved: FillUp | null, values: FillUpValues, units: Units): Preview {
   const place = placeOf(logbook.fillUps, values.date, saved);
   const odometerKm = readOdometer(values, place, units);
@@ -62,5 +72,5 @@ export function previewOf(logbook: Logbook, saved: FillUp | null, values: FillUp
   const readable = litres && (place.previous ? sinceKm : odometerKm);
   const tanks = readable ? consumptionOf([...runToFull(logbook.fillUps, place.before - 1, -1, saved), draft, ...runToFull(logbook.fillUps, place.before, 1, saved)]).tanks : [];
   const preview = { place, odometerKm, amounts, sinceKm, litresPer100Km: tanks.find(tank => tank.fillUp === draft)?.litresPer100Km ?? null };
-  return { ...preview, doubt: doubtAbout(logbook, values, preview, tanks.find(tank => tank.fillUp !== draft)) };
+  return { ...preview, doubt: doubtAbout(logbook, values, preview, tanks.find(tank => tank.fillUp !== draft)) ?? doubtAboutPrice(preview) };
 }

@@ -4,13 +4,14 @@ import type { Maintenance } from '@/lib/records/maintenance';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/lib/i18n';
 import { deleteMaintenance } from './maintenance-data';
-import { countedFrom, reopenableFrom } from './reminder-mistakes';
+import { reopenableFrom } from './reminder-mistakes';
+import { countedFrom } from './reminder-source';
 
 /** False if the user thinks better of it. */
 export async function askToDeleteMaintenance(repository: Repository, record: Maintenance): Promise<boolean> {
-  const reminders = (await repository.logbook(record.carId))?.reminders ?? [];
-  const reopens = reopenableFrom(reminders, record);
-  const removes = reopens ? undefined : countedFrom(reminders, record);
+  const logbook = await repository.logbook(record.carId);
+  const reopens = reopenableFrom(logbook?.reminders ?? [], record);
+  const [removes] = logbook && !reopens ? countedFrom(logbook, record) : [];
   const undoing = await ask<Undoing>({
     title: t('maintenance.deleteTitle'),
     message: t('maintenance.deleteMessage'),

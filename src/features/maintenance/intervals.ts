@@ -16,7 +16,3 @@ export function usualInterval(services: readonly Done[], distance: Measure): Int
   const shown = Math.round(distance.toShown(usualGap(recent.flatMap(({ odometerKm }) => odometerKm ?? []))) / ROUND_TO) * ROUND_TO;
   return { repeatMonths: months || null, repeatKm: shown ? distance.toStored(shown) : null };
 }
-
-export function isSet({ repeatMonths, repeatKm }: Interval): boolean {
-  return repeatMonths !== null || repeatKm !== null;
-}

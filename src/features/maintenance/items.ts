@@ -21,10 +21,11 @@ export function isReminderFor(item: Item, { itemType, title }: Reminder): boolea
   return itemType === null || itemType === 'other' ? title.toLowerCase() === itemName(item).toLowerCase() : itemType === item.itemType;
 }
 
-/** The item that a record made from a reminder is for. */
-export function itemOfReminder({ itemType, title }: Reminder): Item {
-  const type = itemType ?? ITEM_TYPES.find(other => t(`itemTypes.${other}`).toLowerCase() === title.toLowerCase()) ?? 'other';
-  return { itemType: type, customLabel: type === 'other' ? title : null };
+/** The item that a record made from a reminder is for. A title that says more than the item's name goes into its notes. */
+export function itemOfReminder({ itemType, title }: Reminder): Item & Pick<Maintenance, 'notes'> {
+  const named = ITEM_TYPES.find(other => t(`itemTypes.${other}`).toLowerCase() === title.toLowerCase());
+  const type = itemType ?? named ?? 'other';
+  return { itemType: type, customLabel: type === 'other' ? title : null, notes: type === 'other' || type === named ? null : title };
 }
 
 /** Each item's records, oldest first, by `itemKey`. */
@@ -37,11 +38,6 @@ export const recordsByItem = cachedBy((records: readonly Maintenance[]): Readonl
   }
   return items;
 });
-
-/** The newest service of an item, apart from the one being entered or edited. */
-export function newestOther(records: readonly Maintenance[], service: Item & { id?: string }): Maintenance | undefined {
-  return recordsByItem(records).get(itemKey(service))?.findLast(other => other.id !== service.id);
-}
 
 /** The shops and custom labels used before, the most recent first. */
 export const namesUsed = cachedBy((records: readonly Maintenance[]) => {

@@ -1,9 +1,10 @@
-import type { Interval } from '@/features/reminders/presets';
+import type { TakenOffers } from './follow-up';
 import type { Done } from '@/features/reminders/succession';
 import type { Repository } from '@/lib/database/repository';
 import type { Transaction } from '@/lib/database/store';
 import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
+import { isSet } from '@/features/reminders/presets';
 import { completeReminder, recountReminder, startReminder, undoCompletion } from '@/features/reminders/reminder-data';
 import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { transactionWithFiles } from '@/lib/database/unused-files';
@@ -11,18 +12,17 @@ import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { InputError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
-import { isSet } from './intervals';
-import { isReminderFor, itemName, itemOfReminder } from './items';
+import { laterService } from './follow-up';
+import { itemName, itemOfReminder } from './items';
+import { countedFrom, markedDoneFor } from './reminder-source';
 
 /** What a record did by mistake: the reminder that it completed, or the one that it started. */
 export type Undoing = { reopens?: Reminder; removes?: Reminder };
 
-type SaveOptions = Undoing & {
+type SaveOptions = Undoing & TakenOffers & {
   /** The record as it was, for an edit. */
   saved: Maintenance | null;
   photos: readonly string[];
-  completes?: Reminder | null;
-  next?: (Interval & { leadKm: number }) | null;
 };
 
 async function setPhotos(tx: Transaction, maintenanceId: string, paths: readonly string[]): Promise<void> {
@@ -33,16 +33,25 @@ async function setPhotos(tx: Transaction, maintenanceId: string, paths: readonly
     await tx.insert('attachments', { id: newId(), maintenanceId, filePath, mimeType: 'image/jpeg', createdAt: now() });
 }
 
-/** The reminders that a record completed, and those counted from it, follow its new date and reading. */
+/** The receipt of a job that was marked done is linked to it, and its reading takes the place of the one given then. */
+async function addRecord(tx: Transaction, record: Maintenance): Promise<void> {
+  await tx.insert('maintenance', record);
+  const done = markedDoneFor((await tx.logbook(record.carId))!, record);
+  if (!done || record.odometerKm === null)
+    return;
+  await tx.update('reminders', done.id, { maintenanceId: record.id, doneOdometerKm: null });
+  for (const successor of await tx.list('reminders', { previousId: done.id, status: 'upcoming' }))
+    await recountReminder(tx, successor, { ...record, odometerKm: null }, record);
+}
+
+/** The reminders that a record completed follow its new date. Those counted from it follow its item's newest service. */
 async function correctRecord(tx: Transaction, before: Maintenance, after: Maintenance): Promise<void> {
+  const logbook = await tx.logbook(after.carId);
   await tx.update('maintenance', after.id, after);
-  const completed = await tx.list('reminders', { maintenanceId: after.id });
-  for (const { id } of completed)
+  for (const { id } of await tx.list('reminders', { maintenanceId: after.id }))
     await tx.update('reminders', id, { lastDoneAt: after.date });
-  for (const reminder of await tx.list('reminders', { carId: after.carId, status: 'upcoming' })) {
-    if (completed.some(({ id }) => id === reminder.previousId) || isReminderFor(before, reminder))
-      await recountReminder(tx, reminder, before, after);
-  }
+  for (const reminder of countedFrom(logbook!, before))
+    await recountReminder(tx, reminder, before, laterService(logbook!, { ...before, date: after.date }) ?? after);
   await correctCopiedReadings(tx, after.carId, before, after);
 }
 
@@ -59,7 +68,7 @@ export function saveMaintenance(repository: Repository, record: Maintenance, { s
     if (next && !isSet(next))
       throw new InputError({ repeatMonths: t('maintenance.needInterval') });
     await undo(tx, undoing);
-    await (saved ? correctRecord(tx, saved, record) : tx.insert('maintenance', record));
+    await (saved ? correctRecord(tx, saved, record) : addRecord(tx, record));
     await setPhotos(tx, record.id, photos);
     if (completes)
       await completeReminder(tx, completes.id, record, record.id);

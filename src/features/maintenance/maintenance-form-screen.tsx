@@ -12,7 +12,7 @@ import { FieldPair } from '@/components/form/field-pair';
 import { FormScreen } from '@/components/form/form-screen';
 import { PhotosField } from '@/components/form/photos-field';
 import { TextField } from '@/components/form/text-field';
-import { DistanceField, MoneyField } from '@/components/form/unit-fields';
+import { MoneyField } from '@/components/form/unit-fields';
 import { useFormValue, useRecordForm } from '@/components/form/use-record-form';
 import { FailureScreen } from '@/components/notice-screens';
 import { getRepository } from '@/lib/database/connection';
@@ -23,6 +23,7 @@ import { MAX_ATTACHMENTS } from '@/lib/records/attachment';
 import { ITEM_TYPES } from '@/lib/records/maintenance';
 import { FollowUpFields } from './components/follow-up-fields';
 import { PhotoViewer } from './components/photo-viewer';
+import { ReadingField } from './components/reading-field';
 import { SuggestedField } from './components/suggested-field';
 import { askToDeleteMaintenance } from './delete-maintenance';
 import { namesUsed } from './items';
@@ -46,7 +47,7 @@ function MaintenanceForm({ logbook, saved, savedPhotos }: RecordProps<Maintenanc
       {isCustom && <SuggestedField form={form} name="customLabel" label={t('maintenance.customLabel')} earlier={earlier.customLabel} />}
       <FieldPair>
         <MoneyField form={form} name="cost" label={t('maintenance.cost')} />
-        <DistanceField form={form} name="odometerKm" label={t('common.odometer')} placeholder={t('common.optional')} />
+        <ReadingField form={form} logbook={logbook} saved={saved} />
       </FieldPair>
       <MomentField form={form} name="date" label={t('common.date')} />
       <FollowUpFields form={form} logbook={logbook} saved={saved} />

@@ -1,10 +1,12 @@
-import type { Service } from './follow-up';
+import type { FollowUp, Service, TakenOffers } from './follow-up';
 import type { IntervalValues } from '@/features/reminders/reminder-values';
 import type { Moment } from '@/lib/dates';
+import type { Format } from '@/lib/format';
 import type { NumberEntry } from '@/lib/number-entry';
 import type { ItemType, Maintenance } from '@/lib/records/maintenance';
 import type { Units } from '@/lib/units';
-import { intervalValues } from '@/features/reminders/reminder-values';
+import { defaultLeadKm } from '@/features/reminders/presets';
+import { intervalValues, readInterval } from '@/features/reminders/reminder-values';
 import { entryOf, readEntry } from '@/lib/number-entry';
 import { trimmedOrNull } from '@/lib/records/fields';
 
@@ -40,4 +42,12 @@ export function maintenanceValues(saved: Maintenance | null, photos: string[], d
 
 export function readService({ itemType, customLabel, date, odometerKm }: MaintenanceValues, saved: Maintenance | null, units: Units): Service {
   return { id: saved?.id, itemType, customLabel: itemType === 'other' ? trimmedOrNull(customLabel) : null, date, odometerKm: readEntry(odometerKm, units.distance) };
+}
+
+/** Those of the offers whose switch is on, the next reminder with its interval as typed. */
+export function takenOffers({ completes, doubtful, next }: FollowUp, values: MaintenanceValues, format: Format): TakenOffers {
+  return {
+    completes: (doubtful ? values.completeAnyway : values.complete) ? completes : null,
+    next: next && values.remind ? { ...readInterval(values, format.units), leadKm: defaultLeadKm(format) } : null,
+  };
 }

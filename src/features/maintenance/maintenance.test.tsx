@@ -5,6 +5,7 @@ import { storedFiles } from '@/testing/device';
 import { phone } from '@/testing/phone';
 import { aCar, aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
 import { followUpOf } from './follow-up';
+import { itemOfReminder } from './items';
 import { describeLastDone } from './last-done';
 
 const format = createFormat({ distanceUnit: 'km', volumeUnit: 'L', currency: '¥' });
@@ -47,6 +48,10 @@ describe('what a service offers', () => {
 
 it('says how long ago an item was done', () => {
   expect(describeLastDone(on('2025-10-01', 10000), '2026-03-01', 14200, format)).toBe('Last done 4,200 km and 5 months ago');
+});
+
+it.each([['Oil and filter', 'Oil and filter'], ['oil change', null]])('keeps on its record what the title “%s” adds to a reminder\'s item', (title, notes) => {
+  expect(itemOfReminder(aReminder({ title, itemType: 'oilChange', dueOdometerKm: 1 }))).toEqual({ itemType: 'oilChange', customLabel: null, notes });
 });
 
 it('keeps up to five photos, shows them, and removes the files of those that go', async () => {

@@ -2,9 +2,10 @@ import type { Undoing } from './maintenance-data';
 import type { Logbook } from '@/lib/database/logbook';
 import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
-import { canReopen, isCountedFrom } from '@/features/reminders/succession';
-import { dayOf, instantOf } from '@/lib/dates';
-import { isReminderFor, itemKey, newestOther } from './items';
+import { canReopen } from '@/features/reminders/succession';
+import { isOldReceipt } from './follow-up';
+import { isReminderFor, itemKey } from './items';
+import { countedFrom } from './reminder-source';
 
 /** A reminder that a record completed or started, and why its correction puts that in doubt. */
 export type Mistake = { reminder: Reminder; remedy: keyof Undoing; because: 'otherItem' | 'olderJob' | 'startedOther' };
@@ -14,22 +15,11 @@ export function reopenableFrom(reminders: readonly Reminder[], record: Maintenan
   return reminders.findLast(reminder => reminder.maintenanceId === record.id && canReopen(reminders, reminder)) ?? null;
 }
 
-/** The open reminder that is counted from a record. */
-export function countedFrom(reminders: readonly Reminder[], record: Maintenance): Reminder | undefined {
-  return reminders.find(reminder => reminder.status !== 'done' && isReminderFor(record, reminder) && isCountedFrom(record, reminder));
-}
-
-/** Whether a record dated like this one is older than the reminder, or than another service of its item. */
-function isOldReceipt({ maintenance }: Logbook, record: Maintenance, { startDate }: Reminder): boolean {
-  const newest = newestOther(maintenance, record);
-  return dayOf(record.date) < (startDate ?? '') || (newest !== undefined && instantOf(newest.date) > instantOf(record.date));
-}
-
 export function mistakeIn(logbook: Logbook, saved: Maintenance, corrected: Maintenance): Mistake | null {
   const isForOther = (reminder: Reminder): boolean => itemKey(saved) !== itemKey(corrected) && !isReminderFor(corrected, reminder);
   const reminder = reopenableFrom(logbook.reminders, saved);
   if (!reminder) {
-    const started = countedFrom(logbook.reminders, saved);
+    const [started] = countedFrom(logbook, saved);
     return started && isForOther(started) ? { reminder: started, remedy: 'removes', because: 'startedOther' } : null;
   }
   if (isForOther(reminder))

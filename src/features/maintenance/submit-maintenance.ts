@@ -7,8 +7,6 @@ import type { Format } from '@/lib/format';
 import type { Maintenance } from '@/lib/records/maintenance';
 import { confirmReading, refuseFuture } from '@/components/form/record-checks';
 import { ask } from '@/components/ui/ask';
-import { defaultLeadKm } from '@/features/reminders/presets';
-import { readInterval } from '@/features/reminders/reminder-values';
 import { askForAlerts } from '@/features/reminders/use-alert-permission';
 import { now } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
@@ -18,7 +16,7 @@ import { trimmedOrNull } from '@/lib/records/fields';
 import { parseRow } from '@/lib/records/tables';
 import { followUpOf } from './follow-up';
 import { saveMaintenance } from './maintenance-data';
-import { readService } from './maintenance-values';
+import { readService, takenOffers } from './maintenance-values';
 import { mistakeIn } from './reminder-mistakes';
 
 function askToUndo({ reminder, remedy, because }: Mistake): Promise<Undoing | null> {
@@ -44,11 +42,9 @@ export async function submitMaintenance(repository: Repository, { logbook, saved
   if (!undoing)
     return false;
 
-  const offers = followUpOf(logbook, service, format);
-  const completes = (offers.doubtful ? values.completeAnyway : values.complete) ? offers.completes : null;
-  const next = offers.next && values.remind ? { ...readInterval(values, units), leadKm: defaultLeadKm(format) } : null;
-  await saveMaintenance(repository, record, { saved, photos: values.photos, completes, next, ...undoing });
-  if (next)
+  const taken = takenOffers(followUpOf(logbook, service, format), values, format);
+  await saveMaintenance(repository, record, { saved, photos: values.photos, ...taken, ...undoing });
+  if (taken.next)
     void askForAlerts(repository);
   return true;
 }

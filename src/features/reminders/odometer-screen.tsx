@@ -14,7 +14,7 @@ import { InputError } from '@/lib/errors';
 import { readEntry } from '@/lib/number-entry';
 import { useFormat } from '@/lib/preferences/store';
 import { parseColumn } from '@/lib/records/tables';
-import { updateOdometer, updateProblem } from './odometer-update';
+import { forgetReading, updateOdometer, updateProblem } from './odometer-update';
 
 type Values = { readingKm: NumberEntry };
 
@@ -40,7 +40,7 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
   };
 
   const forget: FormAction<Values> = (_values, repository) =>
-    confirmDelete({ title: t('reminders.forgetReading', { reading: format.distance(car.readingKm!) }) }, () => repository.update('cars', car.id, { readingKm: null, readingDate: null }));
+    confirmDelete({ title: t('reminders.forgetReading', { reading: format.distance(car.readingKm!) }) }, () => forgetReading(repository, car));
 
   return (
     <FormScreen form={form} title={t('reminders.updateOdometer')} firstFocus="readingKm" onSave={save} onDelete={car.readingKm === null ? undefined : forget}>

@@ -7,6 +7,10 @@ import { kmAfter } from '@/lib/records/reminder-distance';
 
 export type Interval = Pick<Reminder, 'repeatMonths' | 'repeatKm'>;
 
+export function isSet({ repeatMonths, repeatKm }: Interval): boolean {
+  return repeatMonths !== null || repeatKm !== null;
+}
+
 /** Common intervals, as round numbers in either unit. They are only a starting point for the form. */
 const PRESETS: Record<ItemType, { months: number; km?: number; mi?: number }> = {
   oilChange: { months: 6, km: 5000, mi: 5000 },

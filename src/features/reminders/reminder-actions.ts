@@ -3,12 +3,13 @@ import type { Reminder } from '@/lib/records/reminder';
 import { ask, confirmDelete } from '@/components/ui/ask';
 import { toast } from '@/components/ui/toast';
 import { transactionWithFiles } from '@/lib/database/unused-files';
+import { alertPermission } from '@/lib/device/notifications';
 import { t } from '@/lib/i18n';
-import { snoozeReminder, undoCompletion } from './reminder-data';
+import { deleteReminder, snoozeReminder, undoCompletion } from './reminder-data';
 import { askForAlerts } from './use-alert-permission';
 
 export function askToDeleteReminder(repository: Repository, reminder: Reminder): Promise<boolean> {
-  return confirmDelete({ title: t('reminders.deleteTitle', { title: reminder.title }) }, () => repository.delete('reminders', reminder.id));
+  return confirmDelete({ title: t('reminders.deleteTitle', { title: reminder.title }) }, () => repository.transaction(tx => deleteReminder(tx, reminder)));
 }
 
 /** Undoes Mark done. A linked record may hold costs and photos, so it goes only if the user says so. */
@@ -28,6 +29,9 @@ export async function undoDone(repository: Repository, { id, maintenanceId }: Re
 
 export async function snooze(repository: Repository, reminder: Reminder): Promise<void> {
   await repository.transaction(tx => snoozeReminder(tx, reminder.id));
-  toast(t('reminders.snoozed'));
   await askForAlerts(repository);
+  if (await alertPermission() === 'granted')
+    toast(t('reminders.snoozed'));
+  else
+    toast(t('reminders.cannotAlert'), 'failed');
 }

@@ -3,6 +3,7 @@ import type { Done } from './succession';
 import type { Transaction } from '@/lib/database/store';
 import type { Reminder } from '@/lib/records/reminder';
 import type { Draft } from '@/lib/records/tables';
+import { pick } from 'es-toolkit/object';
 import { dayOf, daysAfter, toDay, toMoment } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { InputError, UserError } from '@/lib/errors';
@@ -10,7 +11,7 @@ import { t } from '@/lib/i18n';
 import { countedFromKm, dueAtKm } from '@/lib/records/reminder-distance';
 import { parseColumn, parseRow } from '@/lib/records/tables';
 import { alertTimeOn, chooseAlertDate } from './alert-day';
-import { dueAfter } from './presets';
+import { dueAfter, isSet } from './presets';
 import { isCountedFrom } from './succession';
 
 type Details = Partial<Draft<'reminders'>>;
@@ -47,22 +48,35 @@ export function startReminder(tx: Transaction, details: Details & Interval, done
   return addReminder(tx, { ...details, ...dueAfter(dayOf(done.date), done.odometerKm, interval) });
 }
 
+/** What a repeating reminder hands on to its successor. */
+const INHERITED = ['carId', 'title', 'itemType', 'leadDays', 'leadKm', 'repeatMonths', 'repeatKm'] as const;
+
 /** Marks a reminder done and starts its successor, if it repeats. A second call changes nothing. */
 export async function completeReminder(tx: Transaction, id: string, done: Done, maintenanceId: string | null = null): Promise<void> {
-  const { status, carId, title, itemType, leadDays, leadKm, repeatMonths, repeatKm } = await stored(tx, id);
-  if (status === 'done')
+  const reminder = await stored(tx, id);
+  if (reminder.status === 'done')
     return;
   // A linked record holds the reading itself, so that correcting the record corrects it everywhere.
   await tx.update('reminders', id, { status: 'done', lastDoneAt: done.date, doneOdometerKm: maintenanceId ? null : done.odometerKm, maintenanceId, notificationId: null, snoozedUntil: null });
-  if (repeatMonths !== null || repeatKm !== null)
-    await startReminder(tx, { carId, title, itemType, leadDays, leadKm, repeatMonths, repeatKm, previousId: id }, done);
+  if (isSet(reminder))
+    await startReminder(tx, { ...pick(reminder, INHERITED), previousId: id }, done);
 }
 
-/** Reopens a reminder and removes the successor that its completion started, unless that is done too. */
+/** Reopens a reminder. The successor that its completion started goes, unless it is done too, and leaves it any edits. */
 export async function undoCompletion(tx: Transaction, id: string): Promise<void> {
-  for (const successor of await tx.list('reminders', { previousId: id, status: 'upcoming' }))
+  const reminder = await tx.update('reminders', id, { status: 'upcoming', lastDoneAt: null, doneOdometerKm: null, maintenanceId: null });
+  for (const successor of await tx.list('reminders', { previousId: id, status: 'upcoming' })) {
     await tx.delete('reminders', successor.id);
-  await tx.update('reminders', id, { status: 'upcoming', lastDoneAt: null, doneOdometerKm: null, maintenanceId: null });
+    if (isSet(reminder))
+      await editReminder(tx, id, pick(successor, INHERITED));
+  }
+}
+
+/** Its successor then follows its predecessor, so that undoing that one cannot leave two open. */
+export async function deleteReminder(tx: Transaction, { id, previousId }: Reminder): Promise<void> {
+  await tx.delete('reminders', id);
+  for (const successor of previousId === null ? [] : await tx.list('reminders', { previousId: id }))
+    await tx.update('reminders', successor.id, { previousId });
 }
 
 /** Moves a reminder that was counted from `before` along with its correction. A target that the owner has set since stays. */

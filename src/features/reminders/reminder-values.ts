@@ -6,7 +6,7 @@ import type { ItemType } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
 import type { Draft } from '@/lib/records/tables';
 import type { Units } from '@/lib/units';
-import { latestOdometerKm } from '@/lib/database/readings';
+import { latestOdometerKm, odometerKmOn } from '@/lib/database/readings';
 import { dayOf } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { entryOf, readEntry } from '@/lib/number-entry';
@@ -44,9 +44,10 @@ export function readReminderValues(values: ReminderValues, units: Units): Partia
 
 /** A repeating reminder for an item, counted from when it was last done, or else from now. Other is a blank one. */
 export function presetValues(logbook: Logbook, itemType: ItemType, today: Day, format: Format): Partial<ReminderValues> {
+  const fromNow = { startDate: today, startOdometerKm: latestOdometerKm(logbook) };
   if (itemType === 'other')
-    return { startDate: today, startOdometerKm: latestOdometerKm(logbook), title: '', ...intervalValues({}, format.units) };
+    return { ...fromNow, title: '', ...intervalValues({}, format.units) };
   const last = logbook.maintenance.findLast(record => record.itemType === itemType);
-  const start = { startDate: last ? dayOf(last.date) : today, startOdometerKm: last?.odometerKm ?? latestOdometerKm(logbook) };
+  const start = last ? { startDate: dayOf(last.date), startOdometerKm: last.odometerKm ?? odometerKmOn(logbook, dayOf(last.date)) } : fromNow;
   return { title: t(`itemTypes.${itemType}`), ...start, ...intervalValues(presetInterval(itemType, format), format.units) };
 }

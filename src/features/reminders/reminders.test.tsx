@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { localDate } from '@/lib/dates';
+import { createFormat } from '@/lib/format';
 import { fill, launchApp, pause, pickDate, restartApp, save, see, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
-import { aCar, aFillUp, aReminder, aService, insertLogbook } from '@/testing/records';
+import { aCar, aFillUp, aLogbook, aReminder, aService, insertLogbook } from '@/testing/records';
+import { updateProblem } from './odometer-update';
 
 const open = (reminders = [], url = '/cars/car') => launchApp({ url, seed: repository => insertLogbook(repository, { fillUps: [aFillUp(14000)], reminders }) });
 
@@ -198,4 +200,49 @@ it('stops naming a snooze that has passed', async () => {
   await open([aReminder({ dueOdometerKm: 13000, snoozedUntil: '2020-01-01T09:00:00Z' })], '/cars/car/reminders');
   await see('Overdue');
   expect(screen.queryByText(/^Alerts again/)).toBeNull();
+});
+
+it('corrects a copied reading whose record also moves by a day', async () => {
+  const parts = { fillUps: [aFillUp(17000, 40, { date: '2025-04-01T12:00:00Z' })], reminders: [aReminder({ startOdometerKm: 17000, dueOdometerKm: 22000, repeatKm: 5000 })] };
+  const repository = await launchApp({ url: '/cars/car', seed: seeded => insertLogbook(seeded, parts) });
+  await tap(/^40 L/);
+  await pickDate('Date', localDate('2025-03-31'));
+  await save({ Odometer: '11000' });
+  expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 16000 }]);
+});
+
+it.each([
+  ['odometer', [], { readingKm: 19600, readingDate: '2025-04-01T12:00:00Z' }, 14000],
+  ['fill-ups/slip', [19600], {}, 14000],
+  ['fill-ups/slip', [19600], { readingKm: 19700, readingDate: '2025-04-01T12:00:00Z' }, 19600],
+])('takes back the copies of a deleted reading, unless the car has passed it (case %#)', async (screenName, slips, car, km) => {
+  const reminders = [aReminder({ dueOdometerKm: 1, status: 'done', doneOdometerKm: 19600 }), aReminder({ startOdometerKm: 19600, dueOdometerKm: 24600, repeatKm: 5000 })];
+  const parts = { car: aCar(car), fillUps: [aFillUp(14000), ...slips.map(slip => aFillUp(slip, 40, { id: 'slip' }))], reminders };
+  const repository = await launchApp({ url: `/cars/car/${screenName}`, seed: seeded => insertLogbook(seeded, parts) });
+  await tap('Delete');
+  await tap('Delete');
+  expect(await repository.list('reminders')).toMatchObject([{ doneOdometerKm: km }, { dueOdometerKm: km + 5000 }]);
+});
+
+it('leaves one open reminder, with its latest interval, when a completion is undone past a deleted one', async () => {
+  const link = (id, previousId, fields) => aReminder({ id, previousId, dueOdometerKm: 15000, repeatKm: 5000, ...fields });
+  const repository = await open([link('a', null, { status: 'done' }), link('b', 'a', { status: 'done' }), link('c', 'b', { repeatKm: 8000 })], '/cars/car/reminders');
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Delete' }))[0]);
+  await see('Delete “Oil change”?');
+  await tap('Delete');
+  await tap('Undo');
+  expect(await repository.list('reminders')).toMatchObject([{ id: 'a', status: 'upcoming', repeatKm: 8000 }]);
+});
+
+it.each([['granted', 'You will be reminded in a week'], ['denied', /^Enable notifications/]])('promises a snoozed alert only if it can come: %s', async (permission, message) => {
+  await open([aReminder({ dueOdometerKm: 13000 })], '/cars/car/reminders');
+  phone.notifications.permission = permission;
+  await tap('Remind me in a week');
+  await see(message);
+});
+
+it('accepts the latest reading as it is shown in the other unit', () => {
+  const format = createFormat({ distanceUnit: 'mi', volumeUnit: 'L', currency: '$' });
+  const problem = miles => updateProblem(aLogbook({ fillUps: [aFillUp(11002)] }), format.units.distance.toStored(miles), format);
+  expect([problem(6836.3), problem(6836.2)]).toEqual([null, 'Your records already show 6,836.3 mi']);
 });

@@ -6,7 +6,7 @@ import { dayOf } from '@/lib/dates';
 /** When, and at what reading, a job was done. */
 export type Done = { date: Moment; odometerKm: number | null };
 
-/** After a job with no reading, a reminder starts from the car's latest, so only the day has to match. */
+/** After a job with no reading, a reminder starts from another of the car's, so only the day has to match. */
 export function isCountedFrom({ date, odometerKm }: Done, { startDate, startOdometerKm }: Reminder): boolean {
   return startDate === dayOf(date) && (odometerKm === null || odometerKm === startOdometerKm);
 }

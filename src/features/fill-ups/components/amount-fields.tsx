@@ -13,6 +13,7 @@ import { entryOf } from '@/lib/number-entry';
 import { toTyped } from '@/lib/numbers';
 import { useFormat } from '@/lib/preferences/store';
 import { amountMeasures } from '../amounts';
+import { lastPriceAt } from '../odometer-order';
 
 const PRICE_DECIMALS = 3;
 
@@ -22,8 +23,7 @@ export function AmountFields({ form, preview: { amounts, place } }: { form: Reco
   const format = useFormat();
   const { labels, units } = format;
   const measures = amountMeasures(units);
-  const last = place.previous ?? place.next;
-  const lastPrice = last?.priceBeforeDiscount ?? last?.unitPrice;
+  const lastPrice = lastPriceAt(place);
 
   function shownText(name: Amount, stored: number): string {
     const decimals = name === 'unitPrice' || (name === 'litres' && labels.volume === 'gal') ? PRICE_DECIMALS : 2;

@@ -21,14 +21,16 @@ export function OdometerFields({ form, byTrip, preview }: OdometerFieldsProps): 
   const { t } = useTranslation();
   const format = useFormat();
   const stacked = useLargeText();
-  const { place: { previous, next }, odometerKm, sinceKm, litresPer100Km } = preview;
+  const { place: { previous, next }, odometerKm, sinceKm, litresPer100Km, doubt } = preview;
   const outcome = sinceKm === null
     ? []
     : [byTrip ? format.distance(odometerKm!) : `+${format.distance(sinceKm)}`, ...litresPer100Km === null ? [] : [format.consumption(litresPer100Km)]];
 
   function switchMode(): void {
     form.set('byTrip', !byTrip);
-    form.set('odometerKm', entryOf(sinceKm && (byTrip ? odometerKm : sinceKm), format.units.distance));
+    // A number that made no sense this way was meant the other way, and stays.
+    if (sinceKm !== null)
+      form.set('odometerKm', entryOf(byTrip ? odometerKm : sinceKm, format.units.distance));
     form.focus('odometerKm');
   }
 
@@ -43,7 +45,7 @@ export function OdometerFields({ form, byTrip, preview }: OdometerFieldsProps): 
           <View className={stacked ? 'w-full' : 'flex-1'}>
             {previous && <Detail>{t('fillUps.previous', nameFillUp(previous, format))}</Detail>}
             {next && <Detail>{t('fillUps.next', nameFillUp(next, format))}</Detail>}
-            {outcome.length > 0 && <Detail color="ink" weight="medium">{outcome.join(' · ')}</Detail>}
+            {outcome.length > 0 && <Detail color={doubt === null || doubt === 'highPrice' ? 'ink' : 'due'} weight="medium">{outcome.join(' · ')}</Detail>}
           </View>
           {(previous || byTrip) && <Chip label={t(byTrip ? 'fillUps.useOdometer' : 'fillUps.useTrip')} onPress={switchMode} />}
         </View>

@@ -14,7 +14,7 @@ import { useToday } from '@/lib/use-today';
 import { usualInterval } from '../intervals';
 import { ITEM_GLYPHS } from '../item-glyphs';
 import { isReminderFor, itemName } from '../items';
-import { describeLastDone } from '../last-done';
+import { describeLastDone, lastDoneOf } from '../last-done';
 
 /** One item at a glance: when it was last done, how often, for how much, and when it is next due. */
 export function ItemCard({ logbook, records }: LogbookProps & { records: readonly Maintenance[] }): ReactNode {
@@ -27,7 +27,7 @@ export function ItemCard({ logbook, records }: LogbookProps & { records: readonl
   return (
     <View className="mt-3 rounded-xl bg-card px-3 py-1">
       <Row glyph={ITEM_GLYPHS[last.itemType]} title={itemName(last)} value={format.money(sumMoney(records, record => record.cost))}>
-        <Detail color="ink">{describeLastDone(last, today, latestOdometerKm(logbook), format)}</Detail>
+        <Detail color="ink">{describeLastDone(lastDoneOf(last, logbook.reminders), today, latestOdometerKm(logbook), format)}</Detail>
         {interval ? <Detail>{t('maintenance.usually', { interval })}</Detail> : null}
         <Detail color={next?.status === 'due' || next?.status === 'overdue' ? next.status : 'muted'}>
           {next ? t('maintenance.next', { status: t(`reminders.status.${next.status}`), left: describeLeft(next, format) }) : t('maintenance.noReminder')}
