@@ -13,7 +13,7 @@ export async function importFile(repository: Repository, source: ByteSource): Pr
     await restoreBackup(repository, opened.backup, 'replace', { save: async folder => `${folder}/${randomUUID()}.jpg`, deleteUnused: async () => {} });
     return;
   }
-  const { plan, problem, questions } = await planImport(opened, { logbook: null, settings: await repository.settings(), answers: {}, newId: randomUUID });
+  const { plan, problem, questions } = await planImport(opened, { settings: await repository.settings(), answers: {}, newId: randomUUID });
   if (!plan)
     throw new UserError(problem ?? questions.find(question => question.answer === null)?.prompt);
   await writeImport(repository, plan);

@@ -45,11 +45,11 @@ export function toDay(date: Date): Day {
   return dayOf(toMoment(date));
 }
 
-/** That day and time on the phone's own clock. */
+/** That day and time, which may have seconds, on the phone's own clock. */
 export function localDate(day: Day, time: Time = '00:00'): Date {
   const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return new Date(year, month - 1, date, hours, minutes);
+  const [hours = 0, minutes = 0, seconds = 0] = time.split(':').map(Number);
+  return new Date(year, month - 1, date, hours, minutes, seconds);
 }
 
 export function daysBetween(from: Day, to: Day): number {

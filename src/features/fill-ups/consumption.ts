@@ -5,6 +5,9 @@ import { compareKm } from '@/lib/units';
 /** An estimate over less distance would mostly show how full the tank happened to be. */
 const MIN_ESTIMATE_KM = 1000;
 
+/** Further than a tank goes. */
+export const LONG_GAP_KM = 2000;
+
 /** The stretch between two full fill-ups with none missed. `fillUp` is the one that closes it. */
 export type Tank = { fillUp: FillUp; litres: number; distanceKm: number; litresPer100Km: number };
 

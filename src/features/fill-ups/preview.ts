@@ -9,13 +9,10 @@ import { median } from 'es-toolkit/math';
 import { cachedBy } from '@/lib/cached-by';
 import { isFarBelowStart } from '@/lib/database/readings';
 import { readEntry } from '@/lib/number-entry';
-import { consumptionOf } from './consumption';
+import { consumptionOf, LONG_GAP_KM } from './consumption';
 import { readOdometer } from './fill-up-values';
 import { lastPriceAt, placeOf } from './odometer-order';
 import { readAmounts } from './typed-amounts';
-
-/** Further than any tank goes. */
-export const LONG_GAP_KM = 2000;
 
 /** Something that looks like a slip. None of them blocks a save. */
 export type Doubt = 'farFromStart' | 'belowStart' | 'longGap' | 'longGapAfter' | 'lowTank' | 'highTank' | 'highPrice';

@@ -5,13 +5,18 @@ import { sortRecords } from '@/lib/database/logbook';
 import { t } from '@/lib/i18n';
 import { compareKm } from '@/lib/units';
 
-/** One car's fill-ups, stored and incoming together, must rise with time. `blame` places the problem at an incoming one. */
-export function checkFillUpOrder(stored: readonly FillUp[], incoming: readonly FillUp[], format: Format, blame: (fillUp: FillUp, problem: string) => UserError): void {
+export function fillUpAt({ odometerKm, date }: FillUp, format: Format): string {
+  return t('transfer.fillUpAt', { reading: format.distance(odometerKm), day: format.fullDay(date) });
+}
+
+/** One car's fill-ups, stored and incoming together, oldest first. They must rise with time, and `blame` places a problem at an incoming one. */
+export function checkFillUpOrder(stored: readonly FillUp[], incoming: readonly FillUp[], format: Format, blame: (fillUp: FillUp, problem: string) => UserError): FillUp[] {
   const all = sortRecords([...stored, ...incoming]);
   const index = all.findIndex((fillUp, position) => position > 0 && compareKm(fillUp.odometerKm, all[position - 1]!.odometerKm) <= 0);
   if (index < 0)
-    return;
+    return all;
   const [earlier, later] = [all[index - 1]!, all[index]!];
-  const name = ({ odometerKm, date }: FillUp): string => t('transfer.fillUpAt', { reading: format.distance(odometerKm), day: format.fullDay(date) });
-  throw blame(incoming.includes(later) ? later : earlier, t('transfer.outOfOrder', { earlier: name(earlier), later: name(later) }));
+  const problem = t('transfer.outOfOrder', { earlier: fillUpAt(earlier, format), later: fillUpAt(later, format) });
+  const loggedTwice = compareKm(earlier.odometerKm, later.odometerKm) === 0 && (stored.includes(earlier) || stored.includes(later));
+  throw blame(incoming.includes(later) ? later : earlier, loggedTwice ? t('transfer.because', { problem, reason: t('transfer.loggedTwice') }) : problem);
 }

@@ -19,7 +19,7 @@ import { openFiles } from './open-files';
 import { draftImport } from './plain-csv/draft';
 import { useJob } from './use-job';
 
-type Step = { kind: 'start' } | { kind: 'backup'; backup: Backup } | { kind: 'plain'; draft: ImportDraft } | { kind: 'done'; summary: () => Line[] };
+type Step = { kind: 'start' } | { kind: 'backup'; backup: Backup; isEmpty: boolean } | { kind: 'plain'; draft: ImportDraft } | { kind: 'done'; summary: () => Line[] };
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,8 +34,10 @@ export function ImportScreen(): ReactNode {
     setStep({ kind: 'start' });
     await progress(0);
     const opened = await openFiles(sources, progress);
-    const [car] = await repository.list('cars', { archived: false });
-    setStep(opened.kind === 'backup' ? opened : { kind: 'plain', draft: await draftImport(repository, { files: opened, carId: car?.id ?? '', answers: {} }, progress) });
+    if (opened.kind === 'backup')
+      setStep({ ...opened, isEmpty: (await repository.list('cars')).length === 0 });
+    else
+      setStep({ kind: 'plain', draft: await draftImport(repository, { files: opened, answers: {} }, progress) });
   });
 
   return (
@@ -43,7 +45,7 @@ export function ImportScreen(): ReactNode {
       <ScreenBody>
         <JobStatus job={job} />
         {step.kind === 'start' && <Text color="muted">{t('transfer.importHint')}</Text>}
-        {step.kind === 'backup' && <BackupImport backup={step.backup} job={job} onDone={onDone} />}
+        {step.kind === 'backup' && <BackupImport backup={step.backup} isEmpty={step.isEmpty} job={job} onDone={onDone} />}
         {step.kind === 'plain' && <PlainImport draft={step.draft} onDraft={draft => setStep({ kind: 'plain', draft })} job={job} onDone={onDone} />}
         {step.kind === 'done' && <SummaryCard title={t('transfer.imported')} lines={step.summary()} />}
         {step.kind === 'done' && <Button label={t('common.toGarage')} onPress={() => router.dismissTo(routes.garage)} />}

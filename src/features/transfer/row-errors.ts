@@ -1,7 +1,7 @@
 import { InputError, UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 
-const WORDED = ['date', 'odometerKm', 'litres', 'unitPrice', 'totalCost', 'isFull', 'missedPrevious', 'note'] as const;
+const WORDED = ['date', 'time', 'odometerKm', 'litres', 'unitPrice', 'totalCost', 'isFull', 'missedPrevious', 'note'] as const;
 
 /** Rows are numbered as a spreadsheet shows them: from 1, and a cell with line breaks adds none. */
 export function rowError(file: string, row: number, problem: string): UserError {

@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { saveFile } from '@/lib/device/files';
 import { launchApp, pause, see, tap } from '@/testing/app';
 import { phone } from '@/testing/phone';
-import { aFillUp, anExtra, aService, insertLogbook } from '@/testing/records';
+import { aCar, aFillUp, anExtra, aService, insertLogbook } from '@/testing/records';
 import { contentsOf } from '@/testing/transfer';
 
 const PHOTO_SIZE = 100_000;
@@ -36,6 +36,7 @@ it('check 10: a backup moves every field and photo to a fresh install', async ()
   const fresh = await launchApp();
   await tap('Import a backup');
   await choose(backup);
+  await see(/with the backup’s units, currency and language/);
   await tap('Replace all');
   await tap('Go to the Garage');
   await see('¥0.90/km');
@@ -76,6 +77,26 @@ it('previews a plain CSV before adding it to a car', async () => {
   expect(await repository.list('fillUps')).toHaveLength(2);
   await tap('Import 1 fill-up');
   expect(await repository.list('fillUps', { carId: 'car' })).toHaveLength(3);
+});
+
+it('marks the gap between an older log and the stored fill-ups', async () => {
+  const repository = await launchApp({ url: '/transfer/import', seed });
+  await choose({ name: 'log.csv', bytes: strToU8('date,odometer,litres,total\n2000-01-01,2000,40,320\n2000-01-20,2500,40,320') });
+  await see(/^It is a long way from 2,500 km .* to 10,000 km/);
+  await tap('Yes, some are missing', 'radio');
+  await see('8.0 L/100km');
+  await tap('Import 2 fill-ups');
+  expect(await repository.list('fillUps', { missedPrevious: true })).toMatchObject([{ odometerKm: 10000 }]);
+});
+
+it('offers to count from a first fill-up far past the start, and points out one in the future', async () => {
+  const repository = await launchApp({ url: '/transfer/import', seed: seeded => insertLogbook(seeded, { car: aCar({ initialOdometerKm: 0 }) }) });
+  await choose({ name: 'log.csv', bytes: strToU8('date,odometer,litres,total\n2025-01-01,50000,40,320\n2205-01-20,50050,40,320') });
+  await tap('Count from the first fill-up', 'radio');
+  await see(/^50,050 km on 20 Jan 2205 is in the future/);
+  await see(/^That average is unlikely/);
+  await tap('Import 2 fill-ups');
+  expect(await repository.list('cars')).toMatchObject([{ initialOdometerKm: null }]);
 });
 
 it('writes each photo out before it reads the next, both ways', async () => {

@@ -144,7 +144,7 @@ it('merges what is missing, keeps the phone\'s settings and photos, and names bo
   await repository.delete('attachments', (await repository.list('attachments'))[0].id);
   await repository.update('settings', 'settings', { distanceUnit: 'km' });
   await repository.insert('fillUps', { ...middle, id: 'again' });
-  await expect(restore(repository, zip, 'merge')).rejects.toThrow(/^Row 3 of fillups: odometer out of order: 10,500.5 km on .* 10,500.5 km on/);
+  await expect(restore(repository, zip, 'merge')).rejects.toThrow(/^Row 3 of fillups: odometer out of order: 10,500.5 km on .* 10,500.5 km on .* If they are the same fill-up/);
   await repository.delete('fillUps', 'again');
   expect(await restore(repository, zip, 'merge')).toMatchObject({ fillUps: [middle], attachments: [] });
   expect((await repository.settings()).distanceUnit).toBe('km');

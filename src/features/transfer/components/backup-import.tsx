@@ -37,9 +37,11 @@ async function mayReplace(repository: Repository): Promise<boolean> {
 }
 
 /** Shows what a backup holds, and restores it. */
-export function BackupImport({ backup, job, onDone }: ImportStepProps & { backup: Backup }): ReactNode {
+export function BackupImport({ backup, isEmpty, job, onDone }: ImportStepProps & { backup: Backup; isEmpty: boolean }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  // With no car to lose, Replace all leads, since only it brings the units and the currency.
+  const modes: RestoreMode[] = isEmpty ? ['replace', 'merge'] : ['merge', 'replace'];
 
   const restore = (mode: RestoreMode): void => job.run(async (repository, progress) => {
     if (mode === 'replace' && !await mayReplace(repository))
@@ -52,10 +54,10 @@ export function BackupImport({ backup, job, onDone }: ImportStepProps & { backup
   return (
     <>
       <SummaryCard title={t('transfer.backupOf', { day: format.fullDay(backup.exportedAt) })} lines={contentsOf(backup.tables)} />
-      {(['merge', 'replace'] as const).map(mode => (
+      {modes.map((mode, index) => (
         <View key={mode} className="gap-2">
-          <Button variant={mode === 'merge' ? 'primary' : 'danger'} label={t(`transfer.${mode}`)} disabled={job.busy} onPress={() => restore(mode)} />
-          <Detail>{t(`transfer.${mode}Hint`)}</Detail>
+          <Button variant={index === 0 ? 'primary' : (isEmpty ? 'outline' : 'danger')} label={t(`transfer.${mode}`)} disabled={job.busy} onPress={() => restore(mode)} />
+          <Detail>{t(`transfer.${mode}Hint${isEmpty ? 'Empty' : ''}`)}</Detail>
         </View>
       ))}
     </>

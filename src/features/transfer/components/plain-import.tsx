@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { Choices, ImportDraft } from '../plain-csv/draft';
+import type { ImportDraft } from '../plain-csv/draft';
 import type { ImportStepProps } from './backup-import';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/form/field-frame';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip';
-import { useCars } from '@/lib/queries';
+import { Text } from '@/components/ui/text';
 import { draftImport } from '../plain-csv/draft';
 import { writeImport } from '../plain-csv/plan-import';
 import { Refusal } from './job-status';
@@ -14,25 +14,21 @@ import { SummaryCard } from './summary-card';
 /** Asks which car the rows are for and whatever the files leave open, previews the result, and writes it. */
 export function PlainImport({ draft, onDraft, job, onDone }: ImportStepProps & { draft: ImportDraft; onDraft: (draft: ImportDraft) => void }): ReactNode {
   const { t } = useTranslation();
-  const { data: cars = [] } = useCars();
-  const { carId, answers, questions, plan, problem, lines } = draft;
-  const choose = (choice: Partial<Choices>): void => job.run(async (repository, progress) => onDraft(await draftImport(repository, { ...draft, ...choice }, progress)));
-  const carOptions = [...cars.map(car => ({ value: car.id, label: car.name })), { value: '', label: t('plainCsv.newCar') }];
+  const { files, answers, questions, plan, problem, lines, doubts } = draft;
+  const choose = (id: string, answer: string): void => job.run(async (repository, progress) => onDraft(await draftImport(repository, { files, answers: { ...answers, [id]: answer } }, progress)));
 
   return (
     <>
-      <FieldFrame label={t('plainCsv.intoCar')}>
-        <ChipGroup label={t('plainCsv.intoCar')} options={carOptions} value={carId} onChange={id => choose({ carId: id })} />
-      </FieldFrame>
       {questions.map(({ id, prompt, options, answer }) => (
         <FieldFrame key={id} label={prompt}>
-          <ChipGroup<string | null> label={prompt} options={options} value={answer} onChange={value => choose({ answers: { ...answers, [id]: value! } })} />
+          <ChipGroup<string | null> label={prompt} options={options} value={answer} onChange={value => choose(id, value!)} />
         </FieldFrame>
       ))}
       {problem !== undefined && <Refusal reason={problem} />}
       {plan && (
         <>
           <SummaryCard title={t('plainCsv.preview')} lines={lines} />
+          {doubts.map(doubt => <Text key={doubt} color="due">{doubt}</Text>)}
           <Button label={t('plainCsv.import', { count: plan.fillUps.length })} disabled={plan.fillUps.length === 0 || job.busy} onPress={() => job.run(repository => writeImport(repository, plan).then(() => onDone(() => lines)))} />
         </>
       )}

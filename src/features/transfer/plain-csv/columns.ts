@@ -5,7 +5,7 @@ const NAMES = {
   odometerKm: 'odometer odo odometerreading odoreading meterreading 总里程 總里程 里程表 里程表读数 当前里程 仪表里程 累计里程 totalmileage mileage milage reading 里程 里程数 公里数 行驶里程',
   litres: 'volume fuelvolume quantity fuelquantity qty fuelamount fuelconsumed fueladded fuelfilled 加油量 油量 升数 加油升数 加仑数 数量 fuel filled',
   unitPrice: 'unitprice volumeprice priceperunit priceunit unitcost costperunit fuelprice gasprice pumpprice ppl ppg rate 单价 單價 油价 油價',
-  totalCost: '实付金额 实付 实际金额 amountpaid totalpaid paid totalcost total totalprice totalamount totalspent fuelcost cost spent sum 总价 总金额 总额 总费用 加油金额 金额 金額 油费 费用 花费 amount',
+  totalCost: '实付金额 实付 实际金额 amountpaid totalpaid paid totalcost total totalprice totalamount totalspent fuelcost cost spent sum 总价 总金额 总额 总费用 加油金额 应付金额 金额 金額 油费 费用 花费 amount',
   price: 'price 价格 價格',
   isFull: 'isfull full fulltank tankfull isfulltank isfilltofull filltofull filledtofull filledup filledtankcompletely fullfillup fullfill filltype fullpartial 加满 加滿 是否加满 满箱 满油 跳枪 是否跳枪',
   partial: 'partial ispartial partialfuelup partialfillup partialfill partialtank partialrefuel notfull 未加满 部分加油',
@@ -15,6 +15,7 @@ const NAMES = {
   car: 'carname vehiclename car vehicle carid vehicleid 车辆 車輛 车辆名称 车名 plate 车牌 车牌号',
   derived: 'derived',
   priceBeforeDiscount: 'pricebeforediscount',
+  totalBeforeDiscount: 'totalbeforediscount',
 };
 
 export type Role = keyof typeof NAMES;
@@ -27,7 +28,7 @@ const UNIT_NAMES = {
   ukGal: '(?:uk|imp|imperial)gal(?:lon)?s?|gal(?:lon)?s?(?:uk|imp|imperial)|英制加仑',
   gal: '(?:us)?gal(?:lon)?s?(?:us)?|加仑',
   L: 'lit(?:er|re)s?|ltrs?|l|公升|升',
-  cents: 'cents?|pence|ct|p',
+  cents: 'cents?|pence|ct|(?<!in)c|p',
   currency: 'usd|eur|euros?|gbp|cny|rmb|yuan|cad|aud|chf|jpy|inr|dollars?|人民币|元',
 };
 
@@ -85,7 +86,7 @@ export function unitsBeside(text: string): NamedUnits | null {
 function roleOf(name: string, { distance, volume, currency, cents }: NamedUnits): { role: Role; rank: number } | undefined {
   const known = KNOWN.get(name);
   if (distance)
-    return known?.role === 'odometerKm' ? known : (!volume && !currency && ['', 'total'].includes(name) ? { role: 'odometerKm', rank: KNOWN.size } : undefined);
+    return known?.role === 'odometerKm' ? known : (!volume && !currency && ['', 'total'].includes(name) ? { role: 'odometerKm', rank: name === '' ? KNOWN.size : KNOWN.get('totalmileage')!.rank } : undefined);
   if (volume && !currency && !cents && ['', 'amount', 'total'].includes(name))
     return { role: 'litres', rank: -1 };
   if (volume && (name === '' || known?.role === 'price' || known?.role === 'totalCost'))
@@ -105,12 +106,17 @@ function readHeading(cell: string, index: number): Heading[] {
   const bracket = text.search(/[([]/);
   const name = peel(bracket < 0 ? text : text.slice(0, bracket), rest => rest === '' || KNOWN.has(rest));
   const aside = bracket < 0 ? '' : text.slice(bracket);
-  // "Fuel (L/100km)" is a rate, whatever comes before it.
-  if (aside.includes('100'))
+  // "Fuel (L/100km)" is a rate, whatever comes before it, and 万公里 are ten thousand km.
+  if (/100|万/.test(aside))
     return [];
   const units = describe([...unitsInAside(aside), ...name.units], text);
   const role = roleOf(name.rest, units);
   return role ? [{ ...units, ...role, index }] : [];
+}
+
+/** Whether a total's name says that it is what was paid, after any discount. */
+export function isAmountPaid({ rank }: Heading): boolean {
+  return rank <= KNOWN.get('paid')!.rank;
 }
 
 /** The recognised columns of a header row, the best name for each role first. */

@@ -1,15 +1,16 @@
+import type { Sheet } from './find-sheet';
 import type { Decide } from './questions';
 import type { Day, Moment } from '@/lib/dates';
 import type { Format } from '@/lib/format';
-import { toMoment } from '@/lib/dates';
+import { localDate, toMoment } from '@/lib/dates';
 import { t } from '@/lib/i18n';
 import { rowError } from '../row-errors';
 
 const ORDERS = { dmy: [2, 1, 0], mdy: [2, 0, 1], ymd: [0, 1, 2] } as const;
 export type DateOrder = keyof typeof ORDERS;
 
-/** A cell's three date numbers as written, their order if the spelling fixes it, and the time as `HH:MM:SS`. */
-export type DateCell = { parts: number[]; order?: DateOrder; shortYear?: boolean; time?: string; offset?: string };
+/** A cell's three date numbers as written, their order if the spelling fixes it, else which end could be the year, and the time as `HH:MM:SS`. */
+export type DateCell = { parts: number[]; order?: DateOrder; yearAt?: { start: boolean; end: boolean }; time?: string; offset?: string };
 
 const MONTHS = ['january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december'];
 const TIME = /(?:^|[\sT,日号]|(?=[上下中晚早凌]))(?:at )?(上午|下午|中午|晚上|早上|凌晨)? ?(\d{1,2})[:时点](\d{1,2})(?:[:分](?:(\d{1,2})(?:[.,]\d+)?秒?)?)? ?(?:([ap])\.?m\.?)? ?(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?$/i;
@@ -35,7 +36,7 @@ function readDay(text: string): DateCell | null {
   const numeric = /^(\d{1,4}) ?[-/.年 ] ?(\d{1,2}) ?[-/.月 ] ?(\d{1,4}) ?[.日号]?$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (numeric) {
     const [, first = '', middle, last = ''] = numeric;
-    return { parts: [first, middle, last].map(Number), order: first.length > 2 || text.includes('年') ? 'ymd' : undefined, shortYear: last.length === 2 };
+    return { parts: [first, middle, last].map(Number), order: first.length > 2 || text.includes('年') ? 'ymd' : undefined, yearAt: { start: first.length === 2 && last.length <= 2, end: last.length > 1 } };
   }
   if (/^[2-6]\d{4}(?:[.,]\d+)?$/.test(text)) {
     const iso = new Date(Math.round((Number(text.replace(',', '.')) - SERIAL_EPOCH) * 86_400) * 1000).toISOString();
@@ -59,6 +60,12 @@ export function readDateCell(cell: string): DateCell | null {
   return day && clock && Object.assign(day, clock);
 }
 
+/** A date with the time from a column of its own, where `8am` and `8.30` can be nothing else. */
+export function readDateAndTime(date: string, time: string): DateCell | null {
+  const clock = time.replace(/^(\d\d?)[.h](?=\d\d(?!\d))/, '$1:').replace(/^(\d\d?)(?= ?[ap]\.?m)/i, '$1:00').replace(/[时点]$/, ':00');
+  return readDateCell(`${date.replace(/ 0?0:00(?::00)?$/, '')} ${clock}`);
+}
+
 /** Null if there is no such day. */
 export function dayIn({ parts, order: fixed }: DateCell, order: DateOrder): Day | null {
   const [written = 0, month = 0, day = 0] = ORDERS[fixed ?? order].map(index => parts[index]!);
@@ -69,20 +76,18 @@ export function dayIn({ parts, order: fixed }: DateCell, order: DateOrder): Day 
 
 /** A time with no offset is by the phone's clock, and a day with no time starts at midnight. */
 export function momentOn(day: Day, { time = '00:00:00', offset }: DateCell): Moment {
-  if (offset)
-    return `${day}T${time}${offset}`;
-  const part = (text: string, start: number, length = 2): number => Number(text.slice(start, start + length));
-  return toMoment(new Date(part(day, 0, 4), part(day, 5) - 1, part(day, 8), part(time, 0), part(time, 3), part(time, 6)));
+  return offset ? `${day}T${time}${offset}` : toMoment(localDate(day, time));
 }
 
 type Dated = { number: number; text: string; date: DateCell | null };
 
 /** One order of day, month and year for the whole file: the only one that fits every row, or else what the user says. */
-export function dateOrderOf(name: string, label: string, rows: readonly Dated[], format: Format, decide: Decide): DateOrder | null {
+export function dateOrderOf({ name, header }: Sheet, label: string, rows: readonly Dated[], format: Format, decide: Decide): DateOrder | null {
   const open = rows.filter((row): row is Dated & { date: DateCell } => row.date !== null && !row.date.order);
   const variety = (index: number): number => new Set(open.map(({ date }) => date.parts[index])).size;
-  // With two-digit years the year may come first, but only if that number varies less than the last.
-  const yearMayLead = open.every(({ date }) => date.shortYear) && variety(0) < variety(2);
+  // A two-digit year may come first in a Chinese file, or if that number varies less than the last.
+  const yearMayEnd = open.every(({ date }) => date.yearAt?.end);
+  const yearMayLead = open.every(({ date }) => date.yearAt?.start) && (!yearMayEnd || variety(0) < variety(2) || /[\u4E00-\u9FFF]/.test(header.join()));
   let orders: DateOrder[] = yearMayLead ? ['dmy', 'mdy', 'ymd'] : ['dmy', 'mdy'];
   let settledBy: Dated | undefined;
   for (const row of open) {

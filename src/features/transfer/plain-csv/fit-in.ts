@@ -22,8 +22,8 @@ function withoutRepeats(stored: readonly FillUp[], candidates: readonly Candidat
   });
 }
 
-/** The fill-ups to add to a car. One with no time moves from midnight just far enough to follow a lower reading of its day. */
-export function fitIn(stored: readonly FillUp[], candidates: readonly Candidate[], format: Format): FillUp[] {
+/** The fill-ups to add to a car, and its history with them, oldest first. One with no time moves from midnight just far enough to follow a lower reading of its day. */
+export function fitIn(stored: readonly FillUp[], candidates: readonly Candidate[], format: Format): { fillUps: FillUp[]; history: FillUp[] } {
   const fresh = withoutRepeats(stored, candidates);
   const byReading = [...stored.map(fillUp => ({ fillUp, timed: true })), ...fresh].sort((a, b) => a.fillUp.odometerKm - b.fillUp.odometerKm);
   byReading.forEach((entry, index) => {
@@ -36,9 +36,9 @@ export function fitIn(stored: readonly FillUp[], candidates: readonly Candidate[
   });
 
   const fillUps = fresh.map(({ fillUp }) => fillUp);
-  checkFillUpOrder(stored, fillUps, format, (fillUp, problem) => {
+  const history = checkFillUpOrder(stored, fillUps, format, (fillUp, problem) => {
     const { file, row } = fresh[fillUps.indexOf(fillUp)]!;
     return rowError(file, row, problem);
   });
-  return fillUps;
+  return { fillUps, history };
 }

@@ -7,9 +7,12 @@ import { badCell } from '../row-errors';
 const TICK = /^[x✓✔√☑✅*]$/;
 const YES = /^(?:true|t|yes|[y是对有真]|1(?:[.,]0+)?|on|是的)$/;
 const NO = /^(?:false|f|no|[n否不无假✗✘×❌☐\-]|0(?:[.,]0+)?|off|不是|没有)$/;
-const FULL = /^(?:full|full tank|加满|已加满|满)$/;
-const PARTIAL = /^(?:partial|part|not full|未加满|未满|没加满|部分)$/;
-const MISSED = /^(?:missed|漏记)$/;
+const FULL = /^(?:full|full tank|(?:已?加)?[满滿])$/;
+const PARTIAL = /^(?:partial|part|p|not full|[未没沒]加?[满滿]|部分)$/;
+const MISSED = /^(?:missed|漏[记記])$/;
+
+/** Words that make a mark of a column with any other name, tried in this order. */
+const NAMED = [['isFull', /full\W+(?:or\W+)?partial/], ['partial', /partial|not full|[未没沒]加[满滿]/], [null, /\bnot?\b|[未没沒无]/], ['missedPrevious', /missed|漏[记記]/], ['isFull', /^filled|full tank|to full|加[满滿]/]] as const;
 
 /** Words that answer a column's question in its own terms. Spritmonitor's codes are 1 full, 2 partial and 3 first, which is full too. */
 const OWN_WORDS = { isFull: [FULL, PARTIAL], fillCode: [/^3$/, /^2$/], partial: [PARTIAL, FULL], missedPrevious: [MISSED, NO] } as const;
@@ -21,14 +24,38 @@ function wordOf(cell = ''): string {
   return cell.normalize('NFKC').replace(/\uFE0F/g, '').trim().toLowerCase();
 }
 
-/** Null while it is open what a blank means. */
+/** The mark that a column outside the table of names holds, if its words leave no doubt. */
+export function flagRoleOf(name: string, cells: readonly (string | undefined)[]): FlagRole | null {
+  const words = Array.from(new Set(cells), wordOf).filter(Boolean);
+  const holdsOnly = (...kinds: RegExp[]): boolean => words.every(word => kinds.some(kind => kind.test(word)));
+  if (words.some(word => FULL.test(word) || word === 'partial') && holdsOnly(FULL, PARTIAL))
+    return 'isFull';
+  return holdsOnly(YES, NO, TICK, FULL, PARTIAL, MISSED) ? NAMED.find(([, pattern]) => pattern.test(wordOf(name)))?.[0] ?? null : null;
+}
+
+/** Null while it is open what a blank or a letter means. */
 function flagReader({ name, header, columns, rows }: Sheet, role: FlagRole, decide: Decide): FlagReader | null {
   const index = columns[role]?.index;
   if (index === undefined)
     return () => undefined;
   const words = new Map(Array.from(new Set(rows.map(row => row.cells[index])), cell => [cell, wordOf(cell)]));
-  const used = [...words.values()];
   const [yes, no] = OWN_WORDS[role];
+  const has = (pattern: RegExp): boolean => [...words.values()].some(word => pattern.test(word));
+  const reword = (letter: string, meaning: string): void => words.forEach((word, cell) => word === letter && words.set(cell, meaning));
+  const askAbout = (id: string, prompt: string): string | null => decide(`${id} ${name}`, prompt, [{ value: 'no', label: t('fillUps.fixPartial') }, { value: 'yes', label: t('fillUps.full') }]);
+
+  // F is false beside T, and full beside P. An x beside a yes may be a tick or a cross.
+  if (has(/^p$/) || (role === 'isFull' && /partial|type/i.test(header[index]!) && !has(/^t$/)))
+    reword('f', 'full');
+  const unclear = role === 'isFull' && (has(YES) ? has(/^x$/) && 'x' : has(/^f$/) && 'f');
+  if (unclear) {
+    const meaning = askAbout('letter', t('plainCsv.whichLetter', { letter: unclear.toUpperCase(), column: header[index] }));
+    if (meaning === null)
+      return null;
+    reword(unclear, meaning);
+  }
+
+  const used = [...words.values()];
   const isNo = (word: string): boolean => NO.test(word) || no.test(word);
   const hasTicks = used.some(word => TICK.test(word));
   // Beside a real tick an x is a cross.
@@ -37,7 +64,7 @@ function flagReader({ name, header, columns, rows }: Sheet, role: FlagRole, deci
   // In a column of ticks a blank means no. In a full column that only ever says yes, it may mean either.
   let blank = hasTicks && !used.some(isNo) ? false : undefined;
   if (role === 'isFull' && !hasTicks && used.includes('') && used.some(Boolean) && !used.some(isNo)) {
-    const answer = decide(`blank ${name}`, t('plainCsv.whichBlank', { column: header[index] }), [{ value: 'no', label: t('fillUps.fixPartial') }, { value: 'yes', label: t('fillUps.full') }]);
+    const answer = askAbout('blank', t('plainCsv.whichBlank', { column: header[index] }));
     if (answer === null)
       return null;
     blank = answer === 'yes';

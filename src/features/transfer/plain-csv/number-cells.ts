@@ -1,5 +1,7 @@
 import type { NamedUnits } from './columns';
+import type { NumberStyle } from '@/lib/numbers';
 import Big from 'big.js';
+import { readNumber } from '@/lib/numbers';
 import { unitsBeside } from './columns';
 
 export type DecimalMark = '.' | ',';
@@ -24,6 +26,11 @@ export function splitNumber(cell: string): { digits: string; units?: NamedUnits 
   const [start, end] = [text.search(/[.,]?\d/), text.search(/\d\D*$/) + 1];
   const units = start < 0 || text.length > 60 ? null : unitsBeside(text.slice(0, start) + text.slice(end));
   return units && { digits: text.slice(start, end), units };
+}
+
+/** For comparing cells before the file's decimal mark is known: 0 for an empty one, NaN for text. */
+export function roughNumber(cell = '', style: NumberStyle = 'grouped'): number {
+  return readNumber(splitNumber(cell)?.digits ?? '?', style) ?? 0;
 }
 
 /** Null for an empty cell, NaN for one that is no number with this decimal mark. */

@@ -3,23 +3,11 @@ import { strToU8, zipSync } from 'fflate';
 import { dayOf, localDate, toMoment } from '@/lib/dates';
 import { sourceOfBytes } from '@/lib/device/byte-source';
 import { parseRow } from '@/lib/records/tables';
-import { aCar, aFillUp, aLogbook, aService } from '@/testing/records';
+import { aCar, aFillUp, aService } from '@/testing/records';
+import { planOf, rowsOf } from '@/testing/transfer';
 import { tableToCsv } from '../backup/tables';
 import { openFiles } from '../open-files';
 import { planImport } from './plan-import';
-
-async function planOf(content, { answers = {}, stored = null, units = {} } = {}) {
-  const files = await openFiles([sourceOfBytes('log.csv', typeof content === 'string' ? strToU8(content) : content)]);
-  const settings = parseRow('settings', { schemaVersion: 1, ...units });
-  return { files, ...await planImport(files, { logbook: stored && aLogbook({ fillUps: stored }), settings, answers, newId: randomUUID }) };
-}
-
-async function rowsOf(content, options = {}) {
-  const { plan, problem, questions } = await planOf(content, options);
-  if (!plan)
-    throw new Error(problem ?? questions[0].prompt);
-  return plan.fillUps.sort((a, b) => a.odometerKm - b.odometerKm);
-}
 
 const HEAD = 'date,odometer,litres,total\n';
 
@@ -86,9 +74,9 @@ it.each([
 it('asks what a file cannot settle, and follows the answers', async () => {
   const text = 'date;odometer;litres;price\n03/04/2025;1000;40;1.789';
   const { plan, questions } = await planOf(text);
-  expect([plan, questions.map(question => question.answer)]).toEqual([undefined, ['unitPrice', '.', null]]);
-  expect((await planOf(text, { answers: { 'price log.csv': 'totalCost' } })).questions[1].answer).toBeNull();
-  const [row] = await rowsOf(text, { answers: Object.fromEntries(questions.map(({ id, options }) => [id, options[1].value])) });
+  expect([plan, questions.map(question => question.answer)]).toEqual([undefined, ['', 'unitPrice', '.', null]]);
+  expect((await planOf(text, { answers: { 'price log.csv': 'totalCost' } })).questions[2].answer).toBeNull();
+  const [row] = await rowsOf(text, { answers: Object.fromEntries(questions.map(({ id, options }) => [id, options.at(-1).value])) });
   expect([dayOf(row.date), row.totalCost]).toEqual(['2025-03-04', 1789]);
 });
 
@@ -133,7 +121,7 @@ it('reports rising progress while it reads a long file', async () => {
   const lines = Array.from({ length: 2000 }, (_, index) => `2025-01-01,${1000 + index},40,320`);
   const files = await openFiles([sourceOfBytes('log.csv', strToU8(HEAD + lines.join('\n')))]);
   const shares = [];
-  const { plan } = await planImport(files, { logbook: null, settings: parseRow('settings', { schemaVersion: 1 }), answers: {}, newId: randomUUID }, share => void shares.push(share));
+  const { plan } = await planImport(files, { settings: parseRow('settings', { schemaVersion: 1 }), answers: {}, newId: randomUUID }, share => void shares.push(share));
   expect(plan.fillUps).toHaveLength(2000);
   expect(shares).toEqual([...new Set(shares)].sort((a, b) => a - b));
   expect(shares.at(-1)).toBeCloseTo(0.9);

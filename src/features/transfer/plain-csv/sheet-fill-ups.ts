@@ -19,9 +19,10 @@ import { isBlank } from '../csv/read-csv';
 import { unguardText } from '../csv/text-cells';
 import { mapInSteps, stageOf } from '../progress';
 import { badCell, inRow, rowError } from '../row-errors';
-import { dateOrderOf, dayIn, momentOn, readDateCell } from './date-cells';
+import { dateOrderOf, dayIn, momentOn, readDateAndTime, readDateCell } from './date-cells';
 import { decimalMarksOf } from './decimal-marks';
 import { flagsReader } from './flag-cells';
+import { moneyRoles, settleNames } from './money-columns';
 import { readDigits, splitNumber } from './number-cells';
 import { unitsOfSheet } from './sheet-units';
 
@@ -47,16 +48,9 @@ function settle(given: Record<Amount, number | null>): Amounts & { derived: Amou
   return amounts;
 }
 
-/** A bare "price" is whichever of unit price and total has no column of its own. */
-function moneyRoles({ name, header, columns }: Sheet, decide: Decide): Record<'unitPrice' | 'totalCost', Role> {
-  let meaning: Amount | null = columns.unitPrice ? 'totalCost' : 'unitPrice';
-  if (columns.price && !columns.unitPrice && !columns.totalCost)
-    meaning = decide(`price ${name}`, t('plainCsv.whichPrice', { column: header[columns.price.index] }), [{ value: 'unitPrice', label: t('fillUps.unitPrice') }, { value: 'totalCost', label: t('fillUps.total') }], 'unitPrice');
-  return { unitPrice: 'unitPrice', totalCost: 'totalCost', ...columns.price && meaning && { [meaning]: 'price' } };
-}
-
 /** A sheet's rows as fill-ups, in stored units. Null while a question about it is open. `label` names it in messages. */
-export async function readSheetFillUps(sheet: Sheet, label: string, { settings, format, decide, newId, carId, createdAt }: SheetContext, progress: Progress): Promise<{ candidates: Candidate[]; units: SheetUnits } | null> {
+export async function readSheetFillUps(found: Sheet, label: string, { settings, format, decide, newId, carId, createdAt }: SheetContext, progress: Progress): Promise<{ candidates: Candidate[]; units: SheetUnits } | null> {
+  const sheet = { ...found, columns: settleNames(found, decide) };
   const { columns, header } = sheet;
   const cellOf = (cells: readonly string[], role: Role): string => (columns[role] && cells[columns[role].index]) ?? '';
   const overfull = sheet.rows.find(({ cells }) => cells.length > header.length && !isBlank(cells.slice(header.length)));
@@ -65,11 +59,11 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
 
   const rows = await mapInSteps(sheet.rows, ({ number, cells }) => {
     const [text, time] = [cellOf(cells, 'date').trim(), cellOf(cells, 'time').trim()];
-    return { number, cells, text, date: readDateCell(time ? `${text.replace(/ 0?0:00(?::00)?$/, '')} ${time}` : text) };
+    return { number, cells, text, date: time ? readDateAndTime(text, time) : readDateCell(text) };
   }, stageOf(progress, 0, DATES_SHARE));
   const roles = moneyRoles(sheet, decide);
   const marks = decimalMarksOf(sheet, roles.unitPrice, label, decide);
-  const order = dateOrderOf(sheet.name, label, rows, format, decide);
+  const order = dateOrderOf(sheet, label, rows, format, decide);
   const readFlags = flagsReader(sheet, decide);
   if (!marks || !order || !readFlags)
     return null;
@@ -90,16 +84,17 @@ export async function readSheetFillUps(sheet: Sheet, label: string, { settings, 
     return value && inCents ? new Big(value).div(100).toNumber() : value;
   }
 
-  const candidates = await mapInSteps(rows, ({ number, cells, date }) => inRow(label, number, (): Candidate => {
+  const candidates = await mapInSteps(rows, ({ number, cells, text, date }) => inRow(label, number, (): Candidate => {
     const day = date && dayIn(date, order);
     if (!day)
-      throw badCell('date');
+      throw badCell(!date && readDateCell(text) ? 'time' : 'date');
     const reading = numberIn(cells, 'odometerKm', 'odometerKm');
     const price = numberIn(cells, roles.unitPrice, 'unitPrice', units.pricePer);
+    const listed = numberIn(cells, 'totalBeforeDiscount', 'totalCost');
     const amounts = settle({
-      litres: numberIn(cells, 'litres', 'litres', units.volume),
+      litres: numberIn(cells, 'litres', 'litres', units.volume) ?? (listed && price ? listed / (price * priceScale) : null),
       unitPrice: price && price * priceScale,
-      totalCost: numberIn(cells, roles.totalCost, 'totalCost'),
+      totalCost: numberIn(cells, roles.totalCost, 'totalCost') ?? listed,
     });
     const pumpPrice = amounts.derived === 'unitPrice' ? price : numberIn(cells, 'priceBeforeDiscount', 'unitPrice', units.pricePer);
     const { isFull, missedPrevious } = readFlags(cells);
