@@ -118,6 +118,7 @@ for (const { id, language, colorScheme, viewport, sample, textScale = 1 } of SET
       await app.tap(words.fillUps.total, 'radio');
       await inspect('import questions');
       await page.getByRole('radio', { name: /2005/ }).first().click();
+      await app.tap(words.plainCsv.gapMissed, 'radio');
       await page.getByRole('heading', { name: words.plainCsv.preview }).evaluate(heading => heading.scrollIntoView());
       await inspect('import preview');
       await app.choose(words.transfer.chooseAnother, [{ name: 'log.csv', bytes: CSV.replace('10.500', '?').replace('09/', '19/') }]);

@@ -2,7 +2,7 @@ import type { Heading, Role } from './columns';
 import type { SheetRow } from './table-rows';
 import { t } from '@/lib/i18n';
 import { isAmountPaid } from './columns';
-import { flagRoleOf } from './flag-cells';
+import { holdsFullMarks } from './flag-cells';
 import { roughNumber } from './number-cells';
 
 export type Columns = Partial<Record<Role, Heading>>;
@@ -62,14 +62,11 @@ export function chooseColumns(header: readonly string[], headings: readonly Head
     columns.odometerKm = { ...odometer, distance: odometer.distance ?? trip.distance };
 
   const [paid, listed] = sound.filter(({ role }) => role === 'totalCost');
-  if (paid && listed && isAmountPaid(paid) && numberPairs(rows, listed, paid).every(([before, after]) => before >= after))
+  // 金额 is what the pump showed. A "Total" above what was paid may take in anything, unless a discount stands beside it.
+  const isPumpTotal = listed && (/^(?:加油|应付)?金[额額]/.test(header[listed.index]!) || header.some(name => /^discount|优惠|折扣/i.test(name)));
+  if (paid && isPumpTotal && isAmountPaid(paid) && numberPairs(rows, listed, paid).every(([before, after]) => before >= after))
     columns.totalBeforeDiscount ??= listed;
 
-  const taken = new Set(Object.values(columns).map(column => column?.index));
-  header.forEach((name, index) => {
-    const role = taken.has(index) ? null : flagRoleOf(name, rows.map(({ cells }) => cells[index]));
-    if (role)
-      columns[role] ??= { role, index, rank: 0, cents: false, currency: false };
-  });
-  return columns;
+  const index = columns.isFull ?? columns.partial ?? columns.fillCode ? -1 : header.findIndex((name, at) => holdsFullMarks(name, rows.map(({ cells }) => cells[at])));
+  return index < 0 ? columns : { ...columns, isFull: { role: 'isFull', index, rank: 0, cents: false, currency: false } };
 }

@@ -1,6 +1,6 @@
 import type { Columns } from './column-choice';
 import type { Heading } from './columns';
-import type { TableRows } from './table-rows';
+import type { SheetRow, TableRows } from './table-rows';
 import { t } from '@/lib/i18n';
 import { readAllRows, readRows } from '../csv/read-csv';
 import { unguardText } from '../csv/text-cells';
@@ -23,11 +23,11 @@ function isUnitsRow(cells: readonly string[]): boolean {
 
 /** A repeated column is harmless if it holds nothing, as Drivvo's for a second and third fuel do. */
 function refuseTwins({ name, header, columns, rows }: Sheet, headings: readonly Heading[], headerAt: number): void {
-  const twin = headings.find(({ role, index }) => columns[role] && columns[role].index !== index
-    && header[columns[role].index]!.toLowerCase() === header[index]!.toLowerCase()
-    && rows.some(({ cells }) => /[^\s0.,]/.test(cells[index] ?? '')));
-  if (twin)
-    throw rowError(name, headerAt + 1, t('plainCsv.twinColumns', { column: header[twin.index] }));
+  const twins = new Set(headings.filter(({ role, index }) => columns[role] && columns[role].index !== index && header[columns[role].index]!.toLowerCase() === header[index]!.toLowerCase()).map(({ index }) => index));
+  const filledTwinIn = ({ cells }: SheetRow): number => cells.findIndex((cell, index) => twins.has(index) && /[^\s0.,]/.test(cell));
+  const row = twins.size > 0 && rows.find(other => filledTwinIn(other) >= 0);
+  if (row)
+    throw rowError(name, headerAt + 1, t('plainCsv.twinColumns', { column: header[filledTwinIn(row)] }));
 }
 
 function readSheet(name: string, text: string, delimiter: string, headerAt: number): Sheet {

@@ -8,11 +8,11 @@ const TICK = /^[x✓✔√☑✅*]$/;
 const YES = /^(?:true|t|yes|[y是对有真]|1(?:[.,]0+)?|on|是的)$/;
 const NO = /^(?:false|f|no|[n否不无假✗✘×❌☐\-]|0(?:[.,]0+)?|off|不是|没有)$/;
 const FULL = /^(?:full|full tank|(?:已?加)?[满滿])$/;
-const PARTIAL = /^(?:partial|part|p|not full|[未没沒]加?[满滿]|部分)$/;
+const PARTIAL = /^(?:partial|part|not full|[未没沒]加?[满滿]|部分)$/;
 const MISSED = /^(?:missed|漏[记記])$/;
 
-/** Words that make a mark of a column with any other name, tried in this order. */
-const NAMED = [['isFull', /full\W+(?:or\W+)?partial/], ['partial', /partial|not full|[未没沒]加[满滿]/], [null, /\bnot?\b|[未没沒无]/], ['missedPrevious', /missed|漏[记記]/], ['isFull', /^filled|full tank|to full|加[满滿]/]] as const;
+/** Names that say nothing for certain until their column is seen to hold marks. */
+const VAGUE = { kind: /^(?:tank|fill|fill.?up|type|(?:加油)?类型|油箱)$/, yesOrNo: /^filled\W*$/ };
 
 /** Words that answer a column's question in its own terms. Spritmonitor's codes are 1 full, 2 partial and 3 first, which is full too. */
 const OWN_WORDS = { isFull: [FULL, PARTIAL], fillCode: [/^3$/, /^2$/], partial: [PARTIAL, FULL], missedPrevious: [MISSED, NO] } as const;
@@ -24,13 +24,10 @@ function wordOf(cell = ''): string {
   return cell.normalize('NFKC').replace(/\uFE0F/g, '').trim().toLowerCase();
 }
 
-/** The mark that a column outside the table of names holds, if its words leave no doubt. */
-export function flagRoleOf(name: string, cells: readonly (string | undefined)[]): FlagRole | null {
-  const words = Array.from(new Set(cells), wordOf).filter(Boolean);
-  const holdsOnly = (...kinds: RegExp[]): boolean => words.every(word => kinds.some(kind => kind.test(word)));
-  if (words.some(word => FULL.test(word) || word === 'partial') && holdsOnly(FULL, PARTIAL))
-    return 'isFull';
-  return holdsOnly(YES, NO, TICK, FULL, PARTIAL, MISSED) ? NAMED.find(([, pattern]) => pattern.test(wordOf(name)))?.[0] ?? null : null;
+/** Whether a column with a vague name says how full the tank was. */
+export function holdsFullMarks(name: string, cells: readonly (string | undefined)[]): boolean {
+  const holdsOnly = (...kinds: RegExp[]): boolean => cells.some(cell => wordOf(cell)) && cells.map(wordOf).every(word => word === '' || kinds.some(kind => kind.test(word)));
+  return (VAGUE.kind.test(wordOf(name)) && holdsOnly(FULL, PARTIAL)) || (VAGUE.yesOrNo.test(wordOf(name)) && holdsOnly(YES, NO, TICK, FULL, PARTIAL));
 }
 
 /** Null while it is open what a blank or a letter means. */
@@ -47,6 +44,7 @@ function flagReader({ name, header, columns, rows }: Sheet, role: FlagRole, deci
   // F is false beside T, and full beside P. An x beside a yes may be a tick or a cross.
   if (has(/^p$/) || (role === 'isFull' && /partial|type/i.test(header[index]!) && !has(/^t$/)))
     reword('f', 'full');
+  reword('p', 'partial');
   const unclear = role === 'isFull' && (has(YES) ? has(/^x$/) && 'x' : has(/^f$/) && 'f');
   if (unclear) {
     const meaning = askAbout('letter', t('plainCsv.whichLetter', { letter: unclear.toUpperCase(), column: header[index] }));

@@ -20,6 +20,9 @@ it.each([
   log('Fuel added,Total litres,Cost', '40,40,80', '35,75,70'),
   log('Unit price,Total,Paid', '2,80,Visa', '2,70,cash'),
   log('单价,金额,实付金额', '2.5,100,80', '2,70,'),
+  log('Price per litre,Total,Discount,Paid', '2.5,100,20,80', '2,70,,70'),
+  log('Price per litre,Paid,Car wash,Total', '2,80,,80', '2,70,15,85'),
+  log('litres,total,notes', '40,80,a', '35,70').replace('\n2025-01-11', '\nDate,Odometer,Litres,Total$&'),
   log('Amount,Price', '80,2', '70,2'),
   'date,km,Total km,litres,total\n2025-01-10,480,10000,40,80\n2025-01-11,500,10500,35,70',
   `${TWO}\n\nServices\nDate,Odometer,Labour,Parts\n2025-02-01,11000,120,300`,
@@ -32,6 +35,7 @@ it.each([
 it.each([
   [`${TWO}\ndate,odometer,total,litres\n2025-02-01,11000,60,30`, 'Row 4 of log.csv: another table of fill-ups'],
   [`${TWO}\n,,30,60`, 'Row 4 of fillups: invalid date'],
+  [`${TWO}\n,11500,75,150`, 'Row 4 of fillups: invalid date'],
   [log('Fuel,Total', '95,80', '95,70'), 'the column “Fuel” seems to hold words or fuel grades'],
   [log('time,litres,total', 'noonish,40,80'), 'Row 2 of fillups: invalid time'],
   [log('Amount,Price', '40,80'), 'What does the column “Amount” hold?'],
@@ -51,7 +55,9 @@ it.each([
   ['Missed the previous fill-up', 'no', 'yes', { missedPrevious: true }],
   ['上一次加油漏记了', '', '是', { missedPrevious: true }],
   ['Partial distance', '480', '500', { isFull: true }],
-  ['Highway', 'yes', 'no', { isFull: true, missedPrevious: false }],
+  ['Filled AdBlue', 'no', 'yes', { isFull: true }],
+  ['Reimbursed', 'Full', 'Partial', { isFull: true }],
+  ['Missed receipt', '', 'yes', { missedPrevious: false }],
 ])('reads the column %s, holding %s and %s', async (name, first, second, marks) => {
   expect(await rowsOf(log(`litres,total,${name}`, `40,80,${first}`, `35,70,${second}`))).toMatchObject([{ isFull: true, missedPrevious: false }, marks]);
 });

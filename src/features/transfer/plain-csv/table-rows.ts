@@ -47,10 +47,10 @@ function isRemark(cells: readonly string[], { date, odometerKm, litres, totalCos
   return holdsNothing || (!/\d/.test(day) && filled.some(cell => SUMMARY.test(cell)));
 }
 
-/** Whether the last row has no date, and holds the sum of the others. */
-function endsInSum(rows: readonly SheetRow[], { date, litres, totalCost }: Columns): boolean {
+/** Whether the last row has no date or reading, and holds the sum of the others. */
+function endsInSum(rows: readonly SheetRow[], { date, odometerKm, litres, totalCost }: Columns): boolean {
   const last = rows.at(-1)?.cells;
-  return rows.length > 2 && !last![date!.index]?.trim() && [litres, totalCost].some(column =>
+  return rows.length > 2 && isBlank([date!, odometerKm!].map(({ index }) => last![index] ?? '')) && [litres, totalCost].some(column =>
     column && roughNumber(last![column.index]) > 0 && Math.abs(sumBy(rows, ({ cells }) => roughNumber(cells[column.index])) - 2 * roughNumber(last![column.index])) < 1);
 }
 
@@ -63,14 +63,14 @@ function headedBy(cells: readonly string[]): Columns | null {
 /** Tells the fill-ups under a header from what stands between them. Another table lasts until that header comes again. */
 export function sortOutRows(name: string, lines: readonly string[][], { headerAt, start, end }: Extent, columns: Columns): TableRows {
   const table: TableRows = { rows: [], skippedRows: [], otherTablesAt: [] };
-  const ownHeader = JSON.stringify(columnsIn(readHeadings(lines[headerAt]!)));
+  const ownHeader = columnsIn(readHeadings(lines[headerAt]!));
   let inOwnTable = true;
   for (let number = start + 1; number <= end; number++) {
     const cells = lines[number - 1]!;
     const header = headedBy(cells);
     if (header) {
-      inOwnTable = JSON.stringify(header) === ownHeader;
-      if (!inOwnTable && missingFrom(header).length === 0)
+      inOwnTable = missingFrom(header).length === 0;
+      if (inOwnTable && JSON.stringify({ ...ownHeader, ...header }) !== JSON.stringify(ownHeader))
         throw rowError(name, number, t('plainCsv.secondHeader'));
       if (!inOwnTable)
         table.otherTablesAt.push(number);
