@@ -2,7 +2,7 @@ import type { Tank } from './consumption';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
 import type { FillUp } from '@/lib/records/fill-up';
-import { correctCopiedReadings, withdrawCopiedReadings } from '@/lib/database/copied-readings';
+import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { InputError, UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { consumptionOf } from './consumption';
@@ -38,12 +38,11 @@ export function saveFillUp(repository: Repository, fillUp: FillUp, { saved, star
   });
 }
 
-/** `leavesGapBefore` is the later fill-up to mark as following a missed one. */
-export function deleteFillUp(repository: Repository, fillUp: FillUp, { mistaken, leavesGapBefore }: { mistaken: boolean; leavesGapBefore?: FillUp }): Promise<void> {
+/** Copies of its reading become `fallbackKm`, if that is given. `leavesGapBefore` is the later fill-up to mark as following a missed one. */
+export function deleteFillUp(repository: Repository, fillUp: FillUp, fallbackKm: number | null, leavesGapBefore?: FillUp): Promise<void> {
   return repository.transaction(async (tx) => {
     await tx.delete('fillUps', fillUp.id);
-    if (mistaken)
-      await withdrawCopiedReadings(tx, fillUp.carId, fillUp.odometerKm);
+    await correctCopiedReadings(tx, fillUp.carId, fillUp, { odometerKm: fallbackKm });
     if (leavesGapBefore)
       await tx.update('fillUps', leavesGapBefore.id, { missedPrevious: true });
   });

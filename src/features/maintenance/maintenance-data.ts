@@ -14,7 +14,7 @@ import { InputError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { laterService } from './follow-up';
 import { itemName, itemOfReminder } from './items';
-import { countedFrom, markedDoneFor } from './reminder-source';
+import { countedFrom, startedShortOf } from './reminder-source';
 
 /** What a record did by mistake: the reminder that it completed, or the one that it started. */
 export type Undoing = { reopens?: Reminder; removes?: Reminder };
@@ -33,25 +33,21 @@ async function setPhotos(tx: Transaction, maintenanceId: string, paths: readonly
     await tx.insert('attachments', { id: newId(), maintenanceId, filePath, mimeType: 'image/jpeg', createdAt: now() });
 }
 
-/** The receipt of a job that was marked done is linked to it, and its reading takes the place of the one given then. */
 async function addRecord(tx: Transaction, record: Maintenance): Promise<void> {
   await tx.insert('maintenance', record);
-  const done = markedDoneFor((await tx.logbook(record.carId))!, record);
-  if (!done || record.odometerKm === null)
-    return;
-  await tx.update('reminders', done.id, { maintenanceId: record.id, doneOdometerKm: null });
-  for (const successor of await tx.list('reminders', { previousId: done.id, status: 'upcoming' }))
-    await recountReminder(tx, successor, { ...record, odometerKm: null }, record);
+  for (const reminder of startedShortOf((await tx.logbook(record.carId))!, record))
+    await recountReminder(tx, reminder, record);
 }
 
-/** The reminders that a record completed follow its new date. Those counted from it follow its item's newest service. */
+/** The reminders that a record completed follow its new date. So do those counted from it, unless that puts it behind another service. */
 async function correctRecord(tx: Transaction, before: Maintenance, after: Maintenance): Promise<void> {
   const logbook = await tx.logbook(after.carId);
   await tx.update('maintenance', after.id, after);
   for (const { id } of await tx.list('reminders', { maintenanceId: after.id }))
     await tx.update('reminders', id, { lastDoneAt: after.date });
+  const overtakenBy = laterService(logbook!, before) ? undefined : laterService(logbook!, { ...before, date: after.date });
   for (const reminder of countedFrom(logbook!, before))
-    await recountReminder(tx, reminder, before, laterService(logbook!, { ...before, date: after.date }) ?? after);
+    await recountReminder(tx, reminder, overtakenBy ?? after);
   await correctCopiedReadings(tx, after.carId, before, after);
 }
 

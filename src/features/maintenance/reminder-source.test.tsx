@@ -40,6 +40,20 @@ it('counts from the newest service once its own is dated before that', async () 
   expect(await stored()).toMatchObject([{ dueDate: '2026-01-01', dueOdometerKm: 16000 }]);
 });
 
+it('is not handed to a later service that was told not to complete it', async () => {
+  const stored = await open('maintenance/own', { maintenance: [aService({ id: 'own', ...on('2025-08-01', 10000) }), aService(on('2025-12-01', 14800))], reminders: [counted({})] });
+  await save({ Shop: 'Riverside' });
+  await see('Garage');
+  expect(await stored()).toMatchObject([{ dueDate: '2026-02-01', dueOdometerKm: 15000 }]);
+});
+
+it('follows its service after the completion between them is deleted', async () => {
+  const reminders = [aReminder({ id: 'older', dueOdometerKm: 1, status: 'done', maintenanceId: 'older' }), counted({ previousId: 'older' })];
+  const stored = await open('maintenance/own', { maintenance: [aService({ id: 'older', ...on('2025-01-01', 5000) }), aService({ id: 'own', ...on('2025-08-01', 10000) })], reminders });
+  await save({ Odometer: '10100' });
+  expect(await stored()).toMatchObject([{ dueOdometerKm: 15100 }]);
+});
+
 it('is completed by a service whose wrong date had made it an old receipt', async () => {
   const stored = await open('maintenance/slip', { maintenance: [aService({ id: 'slip', ...on('2025-02-09', 11900) })], reminders: [counted({})] });
   await pickDate('Date', localDate('2025-09-02'));
@@ -47,16 +61,16 @@ it('is completed by a service whose wrong date had made it an old receipt', asyn
   expect(await stored()).toMatchObject([{ dueDate: '2026-03-02', dueOdometerKm: 16900 }]);
 });
 
-it('takes Mark done for the last service, and then the reading of its receipt', async () => {
+it.each([['15700', 20700], ['9000', 15000]])('takes Mark done for the last service, and then a receipt\'s reading of %s only if it is higher', async (reading, dueOdometerKm) => {
   const stored = await open('', { maintenance: [aService(on('2025-08-01', 10000))], reminders: [counted({})] });
   await tap('Mark done');
   await save();
   await tap('Service history');
   await see('Last done today');
   await tap('New maintenance record');
-  await save({ Cost: '300', Odometer: '15700' });
-  expect(await stored()).toMatchObject([{ dueOdometerKm: 20700 }]);
-  expect(await stored('done')).toMatchObject([{ doneOdometerKm: null, maintenanceId: expect.any(String) }]);
+  await save({ Cost: '300', Odometer: reading });
+  expect(await stored()).toMatchObject([{ dueOdometerKm }]);
+  expect(await stored('done')).toMatchObject([{ doneOdometerKm: 10000 }]);
 });
 
 it('counts a preset from the reading at the time of a service that has none', async () => {

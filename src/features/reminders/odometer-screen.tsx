@@ -7,14 +7,14 @@ import { FormScreen } from '@/components/form/form-screen';
 import { confirmReading } from '@/components/form/record-checks';
 import { DistanceField } from '@/components/form/unit-fields';
 import { useRecordForm } from '@/components/form/use-record-form';
-import { confirmDelete } from '@/components/ui/ask';
 import { Detail } from '@/components/ui/text';
 import { latestOdometerKm } from '@/lib/database/readings';
 import { InputError } from '@/lib/errors';
 import { readEntry } from '@/lib/number-entry';
 import { useFormat } from '@/lib/preferences/store';
 import { parseColumn } from '@/lib/records/tables';
-import { forgetReading, updateOdometer, updateProblem } from './odometer-update';
+import { updateOdometer, updateProblem } from './odometer-update';
+import { askToForgetReading } from './reminder-actions';
 
 type Values = { readingKm: NumberEntry };
 
@@ -39,11 +39,8 @@ export function OdometerScreen({ logbook }: LogbookProps): ReactNode {
     return true;
   };
 
-  const forget: FormAction<Values> = (_values, repository) =>
-    confirmDelete({ title: t('reminders.forgetReading', { reading: format.distance(car.readingKm!) }) }, () => forgetReading(repository, car));
-
   return (
-    <FormScreen form={form} title={t('reminders.updateOdometer')} firstFocus="readingKm" onSave={save} onDelete={car.readingKm === null ? undefined : forget}>
+    <FormScreen form={form} title={t('reminders.updateOdometer')} firstFocus="readingKm" onSave={save} onDelete={car.readingKm === null ? undefined : (_values, repository) => askToForgetReading(repository, logbook)}>
       <DistanceField form={form} name="readingKm" label={t('common.odometer')} hint={latestKm === null ? undefined : t('reminders.latest', { reading: format.distance(latestKm) })} />
       <Detail>{t('reminders.updateOdometerHint')}</Detail>
     </FormScreen>

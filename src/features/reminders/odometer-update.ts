@@ -2,7 +2,7 @@ import type { Logbook } from '@/lib/database/logbook';
 import type { Repository } from '@/lib/database/repository';
 import type { Format } from '@/lib/format';
 import type { Car } from '@/lib/records/car';
-import { correctCopiedReadings, withdrawCopiedReadings } from '@/lib/database/copied-readings';
+import { correctCopiedReadings } from '@/lib/database/copied-readings';
 import { highestRecordedKm, latestOdometerKm } from '@/lib/database/readings';
 import { now } from '@/lib/dates';
 import { t } from '@/lib/i18n';
@@ -26,9 +26,10 @@ export function updateOdometer(repository: Repository, car: Car, readingKm: numb
   });
 }
 
-export function forgetReading(repository: Repository, car: Car): Promise<void> {
+/** Its copies become `fallbackKm`, if that is given. */
+export function forgetReading(repository: Repository, car: Car, fallbackKm: number | null): Promise<void> {
   return repository.transaction(async (tx) => {
     await tx.update('cars', car.id, { readingKm: null, readingDate: null });
-    await withdrawCopiedReadings(tx, car.id, car.readingKm!);
+    await correctCopiedReadings(tx, car.id, { odometerKm: car.readingKm }, { odometerKm: fallbackKm });
   });
 }

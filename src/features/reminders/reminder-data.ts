@@ -1,6 +1,7 @@
 import type { Interval } from './presets';
 import type { Done } from './succession';
 import type { Transaction } from '@/lib/database/store';
+import type { Day } from '@/lib/dates';
 import type { Reminder } from '@/lib/records/reminder';
 import type { Draft } from '@/lib/records/tables';
 import { pick } from 'es-toolkit/object';
@@ -12,7 +13,6 @@ import { countedFromKm, dueAtKm } from '@/lib/records/reminder-distance';
 import { parseColumn, parseRow } from '@/lib/records/tables';
 import { alertTimeOn, chooseAlertDate } from './alert-day';
 import { dueAfter, isSet } from './presets';
-import { isCountedFrom } from './succession';
 
 type Details = Partial<Draft<'reminders'>>;
 
@@ -79,15 +79,13 @@ export async function deleteReminder(tx: Transaction, { id, previousId }: Remind
     await tx.update('reminders', successor.id, { previousId });
 }
 
-/** Moves a reminder that was counted from `before` along with its correction. A target that the owner has set since stays. */
-export async function recountReminder(tx: Transaction, reminder: Reminder, before: Done, after: Done): Promise<void> {
-  if (!isCountedFrom(before, reminder))
-    return;
-  const [was, { startDate, dueDate }] = [dueAfter(dayOf(before.date), null, reminder), dueAfter(dayOf(after.date), null, reminder)];
+/** Counts a reminder from a corrected start. A target that the owner has set since stays. */
+export async function recountReminder(tx: Transaction, reminder: Reminder, { date, odometerKm }: Done): Promise<void> {
+  const dueFrom = (start: Day | null): Day | null => start && dueAfter(start, null, reminder).dueDate;
   await editReminder(tx, reminder.id, {
-    startDate,
-    ...reminder.dueDate === was.dueDate && { dueDate },
-    ...after.odometerKm !== null && countedFromKm(reminder, after.odometerKm),
+    startDate: dayOf(date),
+    ...reminder.dueDate === dueFrom(reminder.startDate) && { dueDate: dueFrom(dayOf(date)) },
+    ...odometerKm !== null && countedFromKm(reminder, odometerKm),
   });
 }
 

@@ -211,17 +211,32 @@ it('corrects a copied reading whose record also moves by a day', async () => {
   expect(await repository.list('reminders')).toMatchObject([{ dueOdometerKm: 16000 }]);
 });
 
-it.each([
-  ['odometer', [], { readingKm: 19600, readingDate: '2025-04-01T12:00:00Z' }, 14000],
-  ['fill-ups/slip', [19600], {}, 14000],
-  ['fill-ups/slip', [19600], { readingKm: 19700, readingDate: '2025-04-01T12:00:00Z' }, 19600],
-])('takes back the copies of a deleted reading, unless the car has passed it (case %#)', async (screenName, slips, car, km) => {
-  const reminders = [aReminder({ dueOdometerKm: 1, status: 'done', doneOdometerKm: 19600 }), aReminder({ startOdometerKm: 19600, dueOdometerKm: 24600, repeatKm: 5000 })];
-  const parts = { car: aCar(car), fillUps: [aFillUp(14000), ...slips.map(slip => aFillUp(slip, 40, { id: 'slip' }))], reminders };
-  const repository = await launchApp({ url: `/cars/car/${screenName}`, seed: seeded => insertLogbook(seeded, parts) });
-  await tap('Delete');
-  await tap('Delete');
-  expect(await repository.list('reminders')).toMatchObject([{ doneOdometerKm: km }, { dueOdometerKm: km + 5000 }]);
+describe('deleting a reading that Mark done also has', () => {
+  const updatedTo = readingKm => ({ readingKm, readingDate: '2025-04-01T12:00:00Z' });
+  async function askToDelete(screenName, slips, car) {
+    const reminders = [aReminder({ dueOdometerKm: 1, status: 'done', doneOdometerKm: 19600 }), aReminder({ startOdometerKm: 19600, dueOdometerKm: 24600, repeatKm: 5000 })];
+    const parts = { car: aCar(car), fillUps: [aFillUp(14000), ...slips.map(slip => aFillUp(slip, 40, { id: 'slip' }))], reminders };
+    const repository = await launchApp({ url: `/cars/car/${screenName}`, seed: seeded => insertLogbook(seeded, parts) });
+    await tap('Delete');
+    return repository;
+  }
+
+  it.each([
+    ['odometer', /^Delete as a wrong reading/, [], updatedTo(19600), 14000],
+    ['fill-ups/slip', /^Delete as a wrong reading/, [19600], {}, 14000],
+    ['fill-ups/slip', 'Delete', [19600], {}, 19600],
+  ])('under %s follows the answer %s', async (screenName, answer, slips, car, km) => {
+    const repository = await askToDelete(screenName, slips, car);
+    await tap(answer);
+    expect(await repository.list('fillUps')).toHaveLength(1);
+    expect(await repository.list('reminders')).toMatchObject([{ doneOdometerKm: km }, { dueOdometerKm: km + 5000 }]);
+  });
+
+  it('does not doubt one that the car has passed', async () => {
+    await askToDelete('fill-ups/slip', [19600], updatedTo(19700));
+    await see('Delete this fill-up?');
+    expect(screen.queryByText('Delete as a wrong reading')).toBeNull();
+  });
 });
 
 it('leaves one open reminder, with its latest interval, when a completion is undone past a deleted one', async () => {

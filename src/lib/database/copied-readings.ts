@@ -1,4 +1,5 @@
 import type { Moment } from '../dates';
+import type { Logbook } from './logbook';
 import type { Transaction } from './store';
 import { dayOf, daysBetween } from '../dates';
 import { countedFromKm } from '../records/reminder-distance';
@@ -29,10 +30,9 @@ export async function correctCopiedReadings(tx: Transaction, carId: string, wron
   }
 }
 
-/** Call this once a reading is deleted as a mistake: if it was the car's latest, its copies fall back to the one before. */
-export async function withdrawCopiedReadings(tx: Transaction, carId: string, wrongKm: number): Promise<void> {
-  const logbook = await tx.logbook(carId);
-  const latestKm = logbook && latestOdometerKm({ ...logbook, reminders: logbook.reminders.filter(reminder => reminder.doneOdometerKm !== wrongKm) });
-  if (latestKm !== null && latestKm < wrongKm)
-    await correctCopiedReadings(tx, carId, { odometerKm: wrongKm }, { odometerKm: latestKm });
+/** What the copies of a deleted reading could fall back to. Null if it has none, or if what `remains` has reached it. */
+export function fallbackKmFor(remains: Logbook, wrongKm: number): number | null {
+  const uncopied = remains.reminders.filter(({ doneOdometerKm, startOdometerKm }) => doneOdometerKm !== wrongKm && (startOdometerKm !== wrongKm || doneOdometerKm !== null));
+  const latestKm = latestOdometerKm({ ...remains, reminders: uncopied });
+  return uncopied.length < remains.reminders.length && latestKm && latestKm < wrongKm ? latestKm : null;
 }
