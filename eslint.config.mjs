@@ -13,7 +13,7 @@ const NATIVE = {
   regex: '^(expo-(sqlite|file-system|image-picker|image-manipulator|notifications|sharing|document-picker|crypto|haptics)|react-native-mmkv|@react-native-community/datetimepicker)',
   message: 'Native modules belong in lib/device and lib/database.',
 };
-const WHOLE = { regex: '^(date-fns|es-toolkit|lucide-react-native|zod)$', allowTypeImports: true, message: 'Import only the part that is used.' };
+const WHOLE = { regex: '^(date-fns|es-toolkit(/[^/]+)?|lucide-react-native|zod)$', allowTypeImports: true, message: 'Import only the part that is used.' };
 
 function layer(files, above, native = [NATIVE]) {
   const upward = above.map(folder => ({ regex: `^(@/|(\\.\\./)+)(features/)?${folder}(/|$)`, message: 'Imports run one way: app, features in their order, components, lib.' }));

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { strToU8 } from 'fflate';
 import { restoreBackup } from '@/features/transfer/backup/restore-backup';
 import { readTables } from '@/features/transfer/backup/tables';

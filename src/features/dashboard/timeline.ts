@@ -4,7 +4,7 @@ import type { Logbook } from '@/lib/database/logbook';
 import type { Extra } from '@/lib/records/extra';
 import type { FillUp } from '@/lib/records/fill-up';
 import type { Maintenance } from '@/lib/records/maintenance';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { consumptionOf } from '@/features/fill-ups/consumption';
 import { spendIn } from '@/features/running-cost/monthly-spend';
 import { compareRecords } from '@/lib/database/logbook';

@@ -5,7 +5,7 @@ import type { AmountsReading } from './typed-amounts';
 import type { Logbook } from '@/lib/database/logbook';
 import type { FillUp } from '@/lib/records/fill-up';
 import type { Units } from '@/lib/units';
-import { median } from 'es-toolkit/math';
+import { median } from 'es-toolkit/math/median';
 import { cachedBy } from '@/lib/cached-by';
 import { isFarBelowStart } from '@/lib/database/readings';
 import { readEntry } from '@/lib/number-entry';

@@ -1,7 +1,7 @@
 import type { Interval } from '@/features/reminders/presets';
 import type { Done } from '@/features/reminders/succession';
 import type { Measure } from '@/lib/units';
-import { median } from 'es-toolkit/math';
+import { median } from 'es-toolkit/math/median';
 import { dayOf, DAYS_PER_MONTH, daysBetween } from '@/lib/dates';
 
 /** Habits change, so only the latest services say what is usual. */

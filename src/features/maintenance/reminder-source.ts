@@ -1,7 +1,7 @@
 import type { Logbook } from '@/lib/database/logbook';
 import type { Maintenance } from '@/lib/records/maintenance';
 import type { Reminder } from '@/lib/records/reminder';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { isCountedFrom } from '@/features/reminders/succession';
 import { dayOf, instantOf } from '@/lib/dates';
 import { isReminderFor } from './items';

@@ -4,7 +4,7 @@ import type { Transaction } from '@/lib/database/store';
 import type { Day } from '@/lib/dates';
 import type { Reminder } from '@/lib/records/reminder';
 import type { Draft } from '@/lib/records/tables';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { dayOf, daysAfter, toDay, toMoment } from '@/lib/dates';
 import { newId } from '@/lib/device/ids';
 import { InputError, UserError } from '@/lib/errors';

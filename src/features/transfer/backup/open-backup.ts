@@ -3,7 +3,7 @@ import type { ZipEntry } from '../zip/read-zip';
 import type { Tables } from './tables';
 import type { Moment } from '@/lib/dates';
 import type { Table } from '@/lib/records/tables';
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import * as z from 'zod/mini';
 import { SCHEMA_VERSION } from '@/lib/database/migrations';
 import { UserError } from '@/lib/errors';

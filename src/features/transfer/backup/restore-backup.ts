@@ -4,7 +4,7 @@ import type { Tables } from './tables';
 import type { Repository } from '@/lib/database/repository';
 import type { Reader, Transaction } from '@/lib/database/store';
 import type { PhotoFolder } from '@/lib/device/file-paths';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { chooseAlertDate } from '@/features/reminders/alert-day';
 import { silenceReachedDistances } from '@/features/reminders/imported-alerts';
 import { SCHEMA_VERSION } from '@/lib/database/migrations';

@@ -3,7 +3,7 @@ import type { Sheet } from './find-sheet';
 import type { Decide } from './questions';
 import type { SheetRow } from './table-rows';
 import type { Car } from '@/lib/records/car';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { UserError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 

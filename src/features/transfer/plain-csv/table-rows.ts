@@ -1,5 +1,5 @@
 import type { Columns } from './column-choice';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { t } from '@/lib/i18n';
 import { isBlank } from '../csv/read-csv';
 import { rowError } from '../row-errors';
